@@ -1,0 +1,150 @@
+import {getDistanceM} from '../coordinates';
+import type {IndexedPoint, Measurement} from '../trip';
+import {
+  accumulatePoint,
+  EMPTY_ACCUMULATOR,
+  type Accumulator,
+} from './accumulator';
+import {getIntervalS} from './distanceWindow';
+
+const MAX_ACCURACY_M = 50;
+// Below 1 s, because fixes at 1 Hz arrive with jitter.
+const MIN_INTERVAL_S = 0.9;
+const MIN_STEP_M = 5;
+const MAX_IMPLIED_SPEED_MPS = 100;
+const DEVICE_SPEED_MARGIN = 1.5;
+const MAX_CONSECUTIVE_JUMP_COUNT = 4;
+const MIN_OUTLIER_DISTANCE_M = 100;
+
+/** Decides which measurements become points. Recording and import share it. */
+export interface TrackFilter {
+  pointCount: number;
+  /** The segment of the next point. */
+  segmentIndex: number;
+  consecutiveJumpCount: number;
+  accumulator: Accumulator;
+  /** The totals before the last point, in case that point proves to be an outlier. */
+  previousAccumulator: Accumulator;
+}
+
+export interface FilterResult {
+  filter: TrackFilter;
+  /**
+   * Null when the measurement is rejected. A point with the `sequence` of the last one replaces
+   * it, and starts the next segment.
+   */
+  point: IndexedPoint | null;
+}
+
+export const EMPTY_TRACK_FILTER: TrackFilter = {
+  pointCount: 0,
+  segmentIndex: 0,
+  consecutiveJumpCount: 0,
+  accumulator: EMPTY_ACCUMULATOR,
+  previousAccumulator: EMPTY_ACCUMULATOR,
+};
+
+/** Adds a point that is already accepted, such as a stored one. */
+export function appendPoint(
+  filter: TrackFilter,
+  point: IndexedPoint,
+): TrackFilter {
+  return {
+    pointCount: point.sequence + 1,
+    segmentIndex: point.segment,
+    consecutiveJumpCount: 0,
+    accumulator: accumulatePoint(filter.accumulator, point),
+    previousAccumulator: filter.accumulator,
+  };
+}
+
+function acceptMeasurement(
+  filter: TrackFilter,
+  measurement: Measurement,
+): FilterResult {
+  const point = {
+    ...measurement,
+    sequence: filter.pointCount,
+    segment: filter.segmentIndex,
+  };
+  return {filter: appendPoint(filter, point), point};
+}
+
+function replaceLastPoint(
+  filter: TrackFilter,
+  measurement: Measurement,
+): FilterResult {
+  const restoredFilter = {
+    ...filter,
+    pointCount: filter.pointCount - 1,
+    segmentIndex: filter.segmentIndex + 1,
+    accumulator: filter.previousAccumulator,
+  };
+  return acceptMeasurement(restoredFilter, measurement);
+}
+
+/** Movement that the device's own speed confirms is not a jump, as on a fast train. */
+function getJumpLimitMps(from: Measurement, to: Measurement): number {
+  const fromSpeedMps = from.speedMps ?? to.speedMps ?? 0;
+  const toSpeedMps = to.speedMps ?? fromSpeedMps;
+  return Math.max(
+    MAX_IMPLIED_SPEED_MPS,
+    DEVICE_SPEED_MARGIN * Math.min(fromSpeedMps, toSpeedMps),
+  );
+}
+
+/**
+ * An outlier within a few hundred meters becomes reachable before the jump count runs out. It
+ * shows as a measurement, after jumps, that lies far nearer to the point before the last.
+ */
+function isReturnFromOutlier(
+  filter: TrackFilter,
+  measurement: Measurement,
+  stepM: number,
+): boolean {
+  const earlierPoint = filter.previousAccumulator.lastPoint;
+  return (
+    filter.consecutiveJumpCount > 0 &&
+    earlierPoint !== null &&
+    stepM > MIN_OUTLIER_DISTANCE_M &&
+    getDistanceM(earlierPoint, measurement) < stepM / 2
+  );
+}
+
+export function filterMeasurement(
+  filter: TrackFilter,
+  measurement: Measurement,
+): FilterResult {
+  if (measurement.hAccM > MAX_ACCURACY_M) {
+    return {filter, point: null};
+  }
+  const {lastPoint} = filter.accumulator;
+  if (lastPoint === null || measurement.t === null) {
+    return acceptMeasurement(filter, measurement);
+  }
+  const intervalS = getIntervalS(lastPoint, measurement);
+  if (intervalS <= 0) {
+    return {filter, point: null};
+  }
+  if (lastPoint.segment !== filter.segmentIndex) {
+    return acceptMeasurement(filter, measurement);
+  }
+  const stepM = getDistanceM(lastPoint, measurement);
+  if (intervalS < MIN_INTERVAL_S && stepM < MIN_STEP_M) {
+    return {filter, point: null};
+  }
+  const isJump = stepM / intervalS > getJumpLimitMps(lastPoint, measurement);
+  if (isJump && filter.consecutiveJumpCount < MAX_CONSECUTIVE_JUMP_COUNT) {
+    return {
+      filter: {
+        ...filter,
+        consecutiveJumpCount: filter.consecutiveJumpCount + 1,
+      },
+      point: null,
+    };
+  }
+  if (isJump || isReturnFromOutlier(filter, measurement, stepM)) {
+    return replaceLastPoint(filter, measurement);
+  }
+  return acceptMeasurement(filter, measurement);
+}
