@@ -1,0 +1,1 @@
+export const ADDRESS_CACHE_MIGRATION: string[] = [];

@@ -1,0 +1,3 @@
+export interface LiveActivity {
+  isAllowed(): boolean;
+}

@@ -1,0 +1,11 @@
+import type {PermissionState} from '../domain/permissionState';
+
+export type PermissionName =
+  'locationWhenInUse' | 'locationAlways' | 'preciseLocation' | 'motion';
+
+export interface Permissions {
+  checkPermissions(): Promise<PermissionState>;
+  /** Resolves when the user has answered, or at once when iOS shows no prompt. */
+  requestPermission(name: PermissionName): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface SyncStore {
+  isSupported(): boolean;
+}
