@@ -1,0 +1,17 @@
+// Hermes has no Intl.PluralRules, without which i18next selects only "one" and "other".
+import 'intl-pluralrules';
+import {createInstance, type i18n} from 'i18next';
+import type {Language} from '../domain/language';
+import {en} from './locales/en';
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: {en: {translation: en}},
+    initAsync: false,
+    interpolation: {escapeValue: false},
+  });
+  return instance;
+}
