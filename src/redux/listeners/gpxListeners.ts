@@ -1,0 +1,3 @@
+import type {StartListening} from '../types';
+
+export function addGpxListeners(_startListening: StartListening): void {}

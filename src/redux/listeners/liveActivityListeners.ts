@@ -1,0 +1,5 @@
+import type {StartListening} from '../types';
+
+export function addLiveActivityListeners(
+  _startListening: StartListening,
+): void {}

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const gpxTransferSlice = createSlice({
+  name: 'gpxTransfer',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const tripDeletionSlice = createSlice({
+  name: 'tripDeletion',
+  initialState: {},
+  reducers: {},
+});
