@@ -1,0 +1,129 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {Portal} from '@gorhom/portal';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
+import {SCREEN_MARGIN} from '../../theme/metrics';
+import {useColors} from '../../theme/useColors';
+import {AppText} from './AppText';
+import {Button, type ButtonProps} from './Button';
+
+// Shorter than the double-tap guard, at whose end a hidden sheet unmounts.
+const ANIMATION_CONFIG = {duration: 250};
+
+interface SheetProps {
+  isVisible: boolean;
+  /**
+   * Called when the user swipes the sheet away or taps outside it; it must hide the sheet.
+   * Without it, only `actions` close the sheet.
+   */
+  onDismiss?: () => void;
+  title: string;
+  description?: string;
+  children?: ReactNode;
+  actions?: ButtonProps[];
+}
+
+function renderBackdrop(
+  props: BottomSheetBackdropProps,
+  pressBehavior: 'close' | 'none' = 'close',
+): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior={pressBehavior}
+      accessible={false}
+    />
+  );
+}
+
+function renderStaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return renderBackdrop(props, 'none');
+}
+
+/** A modal bottom sheet for confirmations, notices and short forms. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const {isVisible, onDismiss} = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const isSettled = useDoubleTapGuard(isVisible);
+
+  useEffect(() => {
+    if (isVisible) {
+      sheetRef.current?.snapToIndex(0);
+    } else {
+      sheetRef.current?.close();
+    }
+  }, [isVisible]);
+
+  // The sheet keeps its last content while it slides out.
+  const shownPropsRef = useRef<SheetProps | null>(null);
+  if (isVisible || isSettled) {
+    shownPropsRef.current = isVisible ? props : null;
+  }
+  if (!shownPropsRef.current) {
+    return null;
+  }
+  const {title, description, children, actions} = shownPropsRef.current;
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={onDismiss}
+        style={[StyleSheet.absoluteFill, !isSettled && styles.inactive]}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          topInset={insets.top}
+          animationConfigs={ANIMATION_CONFIG}
+          enablePanDownToClose={onDismiss !== undefined}
+          keyboardBlurBehavior="restore"
+          backdropComponent={onDismiss ? renderBackdrop : renderStaticBackdrop}
+          backgroundStyle={[
+            styles.background,
+            {backgroundColor: colors.surface},
+          ]}
+          handleIndicatorStyle={[
+            styles.handle,
+            {backgroundColor: colors.border},
+          ]}
+          onClose={isVisible ? onDismiss : undefined}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, {paddingBottom: insets.bottom + 16}]}>
+              <View style={styles.text}>
+                <AppText variant="subtitle" role="heading">
+                  {title}
+                </AppText>
+                {description !== undefined && (
+                  <AppText color="textMuted">{description}</AppText>
+                )}
+              </View>
+              {children}
+              {actions?.map(action => (
+                <Button key={action.label} {...action} />
+              ))}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  inactive: {pointerEvents: 'box-only'},
+  background: {borderRadius: 24},
+  handle: {width: 36, height: 5},
+  content: {paddingHorizontal: SCREEN_MARGIN, gap: 10},
+  text: {gap: 6, paddingBottom: 8},
+});

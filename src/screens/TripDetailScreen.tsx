@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScreenHeader} from '../components/common/ScreenHeader';
+
+export function TripDetailScreen(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ScreenHeader
+      title={t('common.tabs.Trips')}
+      description={t('launch.subtitle')}
+    />
+  );
+}
