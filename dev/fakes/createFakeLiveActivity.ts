@@ -1,7 +1,73 @@
-import type {LiveActivity} from '../../src/services/LiveActivity';
+import type {
+  LiveActivity,
+  LiveActivityContent,
+} from '../../src/services/LiveActivity';
+import type {Unsubscribe} from '../../src/services/Unsubscribe';
+import {createEmitter} from './createEmitter';
 
-export type FakeLiveActivity = LiveActivity;
+export interface FakeLiveActivity extends LiveActivity {
+  /** Counts the calls that succeeded. */
+  readonly callCounts: {start: number; update: number};
+  /** Returns what the Lock Screen shows, or null when no activity is running. */
+  getContent(): LiveActivityContent | null;
+  watchChanges(listener: () => void): Unsubscribe;
+  /** Acts as the switch in the system settings: turning it off ends the activity. */
+  setIsAllowed(isAllowed: boolean): void;
+  /** Makes every asynchronous call reject. */
+  setIsFailing(isFailing: boolean): void;
+  /** Ends the activity without telling the app, as a swipe or the 8-hour limit does. */
+  dismissActivity(): void;
+}
 
 export function createFakeLiveActivity(): FakeLiveActivity {
-  return {isAllowed: () => true};
+  const changes = createEmitter<void>();
+  const callCounts = {start: 0, update: 0};
+  const system = {isAllowed: true, isFailing: false};
+  let shownContent: LiveActivityContent | null = null;
+
+  function showContent(content: LiveActivityContent | null): void {
+    shownContent = content;
+    changes.emit();
+  }
+
+  function throwIfFailing(): void {
+    if (system.isFailing) {
+      throw new Error('ActivityKit request failed');
+    }
+  }
+
+  return {
+    callCounts,
+    isAllowed: () => system.isAllowed,
+    isRunning: () => shownContent !== null,
+    async startActivity(content) {
+      throwIfFailing();
+      if (!system.isAllowed) {
+        throw new Error('activities are disabled in the system settings');
+      }
+      callCounts.start += 1;
+      showContent(content);
+    },
+    async updateActivity(content) {
+      throwIfFailing();
+      if (shownContent) {
+        callCounts.update += 1;
+        showContent(content);
+      }
+    },
+    async endActivities() {
+      throwIfFailing();
+      showContent(null);
+    },
+    getContent: () => shownContent,
+    watchChanges: changes.subscribe,
+    setIsAllowed(isAllowed) {
+      system.isAllowed = isAllowed;
+      showContent(isAllowed ? shownContent : null);
+    },
+    setIsFailing(isFailing) {
+      system.isFailing = isFailing;
+    },
+    dismissActivity: () => showContent(null),
+  };
 }
