@@ -1,5 +1,8 @@
-import type {PermissionState} from '../../src/domain/permissionState';
-import type {PermissionName, Permissions} from '../../src/services/Permissions';
+import type {
+  PermissionName,
+  PermissionState,
+} from '../../src/domain/permissionState';
+import type {Permissions} from '../../src/services/Permissions';
 
 type PromptAnswer = 'allow' | 'deny';
 

@@ -17,6 +17,7 @@ export interface Settings {
   speedLimitMps: number | null;
   isSpeedAlertAudible: boolean;
   isHeadUpDisplayMirrored: boolean;
+  isHeadUpDisplayLandscape: boolean;
   hasCompletedFirstLaunch: boolean;
 }
 
@@ -51,6 +52,7 @@ export function parseSettings(
     ),
     isSpeedAlertAudible: v.fallback(v.boolean(), false),
     isHeadUpDisplayMirrored: v.fallback(v.boolean(), false),
+    isHeadUpDisplayLandscape: v.fallback(v.boolean(), false),
     hasCompletedFirstLaunch: v.fallback(v.boolean(), false),
   });
   return v.parse(schema, storedFields);

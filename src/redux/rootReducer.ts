@@ -6,6 +6,7 @@ import {interfaceSlice} from './slices/interfaceSlice';
 import {readingsSlice} from './slices/readingsSlice';
 import {recorderSlice} from './slices/recorderSlice';
 import {settingsSlice} from './slices/settingsSlice';
+import {speedAlertSlice} from './slices/speedAlertSlice';
 import {syncSlice} from './slices/syncSlice';
 import {tripDeletionSlice} from './slices/tripDeletionSlice';
 import {tripsSlice} from './slices/tripsSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   readingsSlice,
   recorderSlice,
   settingsSlice,
+  speedAlertSlice,
   syncSlice,
   tripDeletionSlice,
   tripsSlice,

@@ -13,6 +13,7 @@ import {addLiveActivityListeners} from './listeners/liveActivityListeners';
 import {addRecorderListeners} from './listeners/recorderListeners';
 import {addSensorListeners} from './listeners/sensorListeners';
 import {addSettingsListeners} from './listeners/settingsListeners';
+import {addSpeedAlertListeners} from './listeners/speedAlertListeners';
 import {addSyncListeners} from './listeners/syncListeners';
 import {addTripDeletionListeners} from './listeners/tripDeletionListeners';
 import {rootReducer} from './rootReducer';
@@ -42,6 +43,7 @@ export function createAppStore(services: Services): AppStore {
   addRecorderListeners(startListening);
   addSensorListeners(startListening);
   addSettingsListeners(startListening);
+  addSpeedAlertListeners(startListening);
   addSyncListeners(startListening);
   addTripDeletionListeners(startListening);
 

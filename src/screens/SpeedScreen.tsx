@@ -1,5 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
+import Maximize from 'lucide-react-native/icons/maximize';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {IconButton} from '../components/common/IconButton';
 import {InstrumentFrame} from '../components/common/InstrumentFrame';
 import {InstrumentLayout} from '../components/common/InstrumentLayout';
 import {LocationOffCard} from '../components/common/LocationOffCard';
@@ -16,11 +19,14 @@ import {useAppSelector} from '../redux/hooks';
 import {selectSpeedHint} from '../redux/selectors/selectSpeedHint';
 import {selectHasLocationPermission} from '../redux/slices/deviceSlice';
 import {selectRecordingStatus} from '../redux/slices/recorderSlice';
+import {selectIsOverSpeedLimit} from '../redux/slices/speedAlertSlice';
 
 export function SpeedScreen(): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const status = useAppSelector(selectRecordingStatus);
   const hasLocationPermission = useAppSelector(selectHasLocationPermission);
+  const isOverLimit = useAppSelector(selectIsOverSpeedLimit);
   const hintName = useAppSelector(selectSpeedHint);
   const [isStopSheetVisible, setIsStopSheetVisible] = useState(false);
   const hasCards =
@@ -30,7 +36,18 @@ export function SpeedScreen(): ReactElement {
     <>
       <InstrumentLayout
         title={t('common.tabs.Speed')}
-        accessory={<GpsStatusChip />}
+        accessory={
+          <>
+            <IconButton
+              label={t('speed.headUpDisplay')}
+              icon={Maximize}
+              fill="onDarkShade"
+              onPress={() => navigation.navigate('HeadUpDisplay')}
+            />
+            <GpsStatusChip />
+          </>
+        }
+        highlight={{gradient: 'alert', isActive: isOverLimit}}
         instrument={
           <>
             <InstrumentFrame

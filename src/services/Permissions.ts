@@ -1,7 +1,4 @@
-import type {PermissionState} from '../domain/permissionState';
-
-export type PermissionName =
-  'locationWhenInUse' | 'locationAlways' | 'preciseLocation' | 'motion';
+import type {PermissionName, PermissionState} from '../domain/permissionState';
 
 export interface Permissions {
   checkPermissions(): Promise<PermissionState>;

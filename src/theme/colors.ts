@@ -17,6 +17,7 @@ const SHARED_COLORS = {
   alertTop: '#C9302C',
   alertBottom: '#6E1230',
   switchOn: '#028391',
+  switchOff: '#8494A5',
   headUpBackground: '#000000',
 };
 

@@ -12,6 +12,8 @@ interface ChipProps {
   onPress?: () => void;
   /** What VoiceOver reads for a chip with `onPress`, when `text` is not enough. */
   label?: string;
+  /** Makes a chip with `onPress` a switch. */
+  isChecked?: boolean;
 }
 
 /** A pill on the header gradient. */
@@ -21,6 +23,7 @@ export function Chip({
   trailing,
   onPress,
   label = text,
+  isChecked,
 }: ChipProps): ReactElement {
   const colors = useColors();
   const pill = (
@@ -40,7 +43,12 @@ export function Chip({
     return pill;
   }
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-checked={isChecked}
+      label={label}
+      onPress={() => onPress()}
+      style={styles.target}>
       {pill}
     </Touchable>
   );

@@ -8,11 +8,13 @@ import {useSetting} from '../../hooks/useSetting';
 import {useAppSelector} from '../../redux/hooks';
 import {selectLiveSpeedMps} from '../../redux/slices/readingsSlice';
 import {selectRecordingStatistics} from '../../redux/slices/recorderSlice';
+import {selectIsOverSpeedLimit} from '../../redux/slices/speedAlertSlice';
 import {useColors} from '../../theme/useColors';
 import {Chip} from '../common/Chip';
 import {GaugeArc} from './GaugeArc';
 import {GAUGE_ASPECT_RATIO} from './gaugeGeometry';
 import {GaugeScale} from './GaugeScale';
+import {OverLimitLabel} from './OverLimitLabel';
 import {SpeedNumber} from './SpeedNumber';
 
 export function SpeedGauge({size}: {size: number}): ReactElement {
@@ -21,6 +23,7 @@ export function SpeedGauge({size}: {size: number}): ReactElement {
   const [speedUnit, setSpeedUnit] = useSetting('speedUnit');
   const [speedLimitMps] = useSetting('speedLimitMps');
   const speedMps = useAppSelector(selectLiveSpeedMps);
+  const isOverLimit = useAppSelector(selectIsOverSpeedLimit);
   const topSpeedMps = useAppSelector(
     state => selectRecordingStatistics(state)?.maxSpeedMps ?? null,
   );
@@ -52,11 +55,16 @@ export function SpeedGauge({size}: {size: number}): ReactElement {
         speedFraction={convertToFraction(speedMps)}
         topSpeedFraction={convertToFraction(topSpeedMps)}
         limitFraction={convertToFraction(speedLimitMps)}
-        isOverLimit={false}
+        isOverLimit={isOverLimit}
       />
       <View style={[styles.number, {height: size * 0.97}]}>
         <SpeedNumber maxWidth={size * 0.5} maxFontSize={size * 0.32} />
       </View>
+      {isOverLimit && (
+        <View style={[styles.overLimit, {bottom: size * 0.475}]}>
+          <OverLimitLabel />
+        </View>
+      )}
       <View style={styles.unit}>
         <Chip
           text={unit}
@@ -76,5 +84,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  overLimit: {position: 'absolute', alignSelf: 'center'},
   unit: {position: 'absolute', bottom: 0, alignSelf: 'center'},
 });

@@ -1,4 +1,4 @@
-import type {PermissionName} from '../../services/Permissions';
+import type {PermissionName} from '../../domain/permissionState';
 import {
   deviceConfigurationRead,
   permissionsChecked,
@@ -55,4 +55,12 @@ export function enableLocation(): AppThunk {
     selectPermissions(getState()).location === 'undetermined'
       ? dispatch(requestPermission('locationWhenInUse'))
       : dispatch(openSystemSettings());
+}
+
+/** "Always" waits for the first Start: requested first, iOS would grant it only provisionally. */
+export function requestBasicPermissions(): AppThunk {
+  return async dispatch => {
+    await dispatch(requestPermission('locationWhenInUse'));
+    await dispatch(requestPermission('motion'));
+  };
 }
