@@ -1,5 +1,5 @@
 import {normalizeSearchText} from '../domain/normalizeSearchText';
-import type {Trip} from '../domain/trip';
+import {TOMBSTONE_FIELDS, type Trip} from '../domain/trip';
 import type {SqlDriver, SqlStatement, SqlValue} from '../services/SqlDriver';
 
 type Visibility = 'visible' | 'staged' | 'pendingDelete';
@@ -97,17 +97,10 @@ export function buildEditMark(tripId: string, timeMs: number): SqlStatement {
   };
 }
 
-/** Reduces a trip to a tombstone, which tells nothing about its route. Leaves `updatedAt` as it is. */
+/** Reduces a trip to a tombstone. Leaves `updatedAt` as it is. */
 export function buildTombstoneStatements(tripId: string): SqlStatement[] {
   return [
-    buildTripUpdate(tripId, {
-      name: '',
-      startAddress: null,
-      endAddress: null,
-      pointCount: 0,
-      deleted: true,
-      visibility: 'visible',
-    }),
+    buildTripUpdate(tripId, {...TOMBSTONE_FIELDS, visibility: 'visible'}),
     {
       query: 'UPDATE trips SET thumbnailPath = NULL WHERE id = ?',
       params: [tripId],

@@ -32,6 +32,27 @@ export interface Trip extends TripStatistics {
   syncState: 'local' | 'synced' | 'pending';
 }
 
+/** A deleted trip keeps only what sync needs, and nothing that describes the trip. */
+export const TOMBSTONE_FIELDS: Omit<Trip, 'id' | 'updatedAt' | 'syncState'> = {
+  name: '',
+  startedAt: new Date(0).toISOString(),
+  endedAt: null,
+  utcOffsetMinutes: 0,
+  status: 'finished',
+  pointCount: 0,
+  distanceM: 0,
+  movingTimeS: null,
+  totalTimeS: null,
+  avgSpeedMps: null,
+  maxSpeedMps: null,
+  elevGainM: 0,
+  minAltM: null,
+  maxAltM: null,
+  startAddress: null,
+  endAddress: null,
+  deleted: true,
+};
+
 /** What the sensors reported at one position. */
 export interface Measurement extends Coordinates {
   /** Epoch milliseconds. Null for every point of an imported track without usable times. */

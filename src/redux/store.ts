@@ -25,6 +25,7 @@ export function createAppStore(services: Services): AppStore {
   const extraArgument: StoreServices = {
     ...services,
     enqueueRecorderTask: createSerialQueue(),
+    enqueueSyncTask: createSerialQueue(),
   };
   const {middleware, startListening} = createListenerMiddleware<
     RootState,

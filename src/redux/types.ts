@@ -12,6 +12,8 @@ import type {rootReducer} from './rootReducer';
 export interface StoreServices extends Services {
   /** Orders fixes, Start, Pause, Resume and Stop, so that each sees the stored result of the one before. */
   enqueueRecorderTask: EnqueueTask;
+  /** Keeps sync to one run at a time. */
+  enqueueSyncTask: EnqueueTask;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
