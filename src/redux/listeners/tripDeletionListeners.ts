@@ -1,9 +1,5 @@
 import {launchCompleted} from '../slices/interfaceSlice';
-import {
-  selectUndoableTripIds,
-  tripHidden,
-  undoExpired,
-} from '../slices/tripDeletionSlice';
+import {selectUndoableTripIds, undoExpired} from '../slices/tripDeletionSlice';
 import {completeDeletions} from '../thunks/tripDeletionThunks';
 import type {StartListening} from '../types';
 
@@ -16,17 +12,16 @@ export function addTripDeletionListeners(startListening: StartListening): void {
     effect: (_action, {dispatch}) => dispatch(completeDeletions()),
   });
 
+  // Each delete restarts the timeout, and Undo cancels it.
   startListening({
-    actionCreator: tripHidden,
-    async effect(_action, {condition, dispatch, getState}) {
+    predicate: (_action, state, previousState) =>
+      selectUndoableTripIds(state).length !==
+      selectUndoableTripIds(previousState).length,
+    async effect(_action, {cancelActiveListeners, delay, dispatch, getState}) {
+      cancelActiveListeners();
       const tripIds = selectUndoableTripIds(getState());
-      // Undo ends this timeout, and a further delete replaces it with its own.
-      const isSuperseded = await condition(
-        (_nextAction, state) =>
-          selectUndoableTripIds(state).length !== tripIds.length,
-        UNDO_TIMEOUT_MS,
-      );
-      if (!isSuperseded) {
+      if (tripIds.length > 0) {
+        await delay(UNDO_TIMEOUT_MS);
         dispatch(undoExpired());
         await dispatch(completeDeletions(tripIds));
       }
