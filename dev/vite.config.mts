@@ -1,7 +1,7 @@
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {fileURLToPath} from 'node:url';
-import {defineConfig, type Plugin} from 'vite';
+import {createLogger, defineConfig, type Plugin} from 'vite';
 
 // The `.web` extensions select the libraries' own browser files. The app has none.
 const extensions = [
@@ -41,9 +41,19 @@ const workletsPlugin: Plugin = {
   },
 };
 
+const previewPort = Number(process.env.RHUMB_PREVIEW_PORT ?? 5173);
+const serverPort = Number(process.env.RHUMB_SERVER_PORT ?? 8000);
+
+// A proxy error names the request's URL, whose query holds coordinates.
+const logger = createLogger();
+const logError = logger.error;
+logger.error = (message, options) =>
+  logError(message.replace(/(\/address)\?\S*/g, '$1'), options);
+
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   clearScreen: false,
+  customLogger: logger,
   plugins: [workletsPlugin, react()],
   define: {global: 'globalThis', __DEV__: 'true'},
   resolve: {
@@ -52,5 +62,24 @@ export default defineConfig({
   },
   optimizeDeps: {
     rolldownOptions: {resolve: {extensions}, plugins: [workletsPlugin]},
+  },
+  server: {
+    port: previewPort,
+    strictPort: true,
+    proxy: {
+      '/api/': {
+        target: `http://127.0.0.1:${serverPort}`,
+        changeOrigin: true,
+        rewrite: path => path.replace(/^\/api/, ''),
+      },
+    },
+  },
+  preview: {port: previewPort},
+  build: {
+    outDir: '../output/preview',
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
   },
 });

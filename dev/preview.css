@@ -1,8 +1,0 @@
-body {
-  margin: 0;
-}
-#root {
-  display: flex;
-  height: 100vh;
-  overflow: hidden;
-}

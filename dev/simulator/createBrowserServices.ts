@@ -1,0 +1,52 @@
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
+import {createFakeClock} from '../fakes/createFakeClock';
+import {createFakePermissions} from '../fakes/createFakePermissions';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../fakes/createFakeServices';
+import {
+  createSqlJsDriver,
+  type FakeSqlDriver,
+} from '../fakes/createSqlJsDriver';
+import {SvgGradient} from '../fakes/SvgGradient';
+import type {StateStore} from './createStateStore';
+
+export type BrowserServices = FakeServices & {sql: FakeSqlDriver};
+
+/** Creates the fakes, with browser storage. Their changes of time and permission reach `store`. */
+export async function createBrowserServices(
+  store: StateStore,
+): Promise<BrowserServices> {
+  const {Database} = await initSqlJs({locateFile: () => sqlWasmUrl});
+  const sql = createSqlJsDriver(new Database());
+  const clock = createFakeClock(store.getState().timeMs);
+  const permissions = createFakePermissions();
+
+  const services = createFakeServices({
+    sql,
+    clock: {
+      ...clock,
+      getUtcOffsetMinutes: timeMs => 0 - new Date(timeMs).getTimezoneOffset(),
+      advanceTime(durationMs) {
+        clock.advanceTime(durationMs);
+        store.setState({timeMs: clock.getTimeMs()});
+      },
+    },
+    permissions: {
+      ...permissions,
+      async requestPermission(name) {
+        await permissions.requestPermission(name);
+        store.setState({permissions: permissions.getState()});
+      },
+    },
+    keyValueStorage: {
+      getItem: async key => localStorage.getItem(`app:${key}`),
+      setItem: async (key, value) => localStorage.setItem(`app:${key}`, value),
+    },
+    Gradient: SvgGradient,
+    logError: (message, error) => console.error(message, error),
+  });
+  return {...services, sql};
+}

@@ -1,0 +1,132 @@
+import {openDatabase} from '../../src/database/openDatabase';
+import {writeSettings} from '../../src/database/settingsRepository';
+import type {Settings} from '../../src/domain/settings';
+import type {Trip} from '../../src/domain/trip';
+import {
+  SAMPLE_TRIPS,
+  storeSampleTrips,
+  type SampleTrip,
+} from '../sampleData/sampleTrips';
+import {applyDeviceState} from './applyDeviceState';
+import {createAppProcess, type AppProcess} from './createAppProcess';
+import {
+  createBrowserServices,
+  type BrowserServices,
+} from './createBrowserServices';
+import {createSensorFeed} from './createSensorFeed';
+import {createStateStore, type StateStore} from './createStateStore';
+import {getPressureHPa, type Readings} from './readings';
+import {loadSimulatorState, saveSimulatorState} from './simulatorState';
+
+export type Movement = Partial<Readings> & {
+  speedMps: number;
+  durationS: number;
+};
+
+/** The simulated phone. The panel and the Playwright tests control the app only through it. */
+export interface Simulator extends StateStore {
+  services: BrowserServices;
+  /** Returns null while the app is terminated. */
+  getAppProcess(): AppProcess | null;
+  /** Emits one fix, first advancing the clock by 1 s if the previous fix has the current time. */
+  setFix(readings: Partial<Readings>): Promise<void>;
+  /** Emits a fix now and one each second for `durationS`, moving along the heading. */
+  move(movement: Movement): Promise<void>;
+  /** Advances the clock without any fix. */
+  advanceTime(durationMs: number): Promise<void>;
+  /** Replaces the stored settings, which the app reads at launch. */
+  storeSettings(settings: Partial<Settings>): Promise<void>;
+  /** Stores finished trips. A running app is relaunched, so that it reads them. */
+  addSampleTrips(trips?: SampleTrip[]): Promise<Trip[]>;
+  waitUntilIdle(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    simulator: Simulator;
+  }
+}
+
+export async function createSimulator(): Promise<Simulator> {
+  const store = createStateStore(loadSimulatorState());
+  const services = await createBrowserServices(store);
+  const sensorFeed = createSensorFeed(services, store);
+  const {appLifecycle, clock} = services;
+  let appProcess: AppProcess | null = null;
+  let lastFixTimeMs: number | null = null;
+
+  function applyAppStatus(): void {
+    const {appStatus} = store.getState();
+    if (appStatus === 'terminated') {
+      appProcess?.terminate();
+      appProcess = null;
+      return;
+    }
+    appLifecycle.setAppState('inactive');
+    appLifecycle.setAppState(
+      appStatus === 'foreground' ? 'active' : 'background',
+    );
+    appProcess ??= createAppProcess(services, sensorFeed);
+  }
+
+  async function waitUntilIdle(): Promise<void> {
+    await appProcess?.waitUntilIdle();
+  }
+
+  function emitReadings(readings: Partial<Readings>): Promise<void> {
+    if (readings.altitudeM !== undefined) {
+      const pressureHPa = getPressureHPa(readings.altitudeM);
+      store.setState({readings: {pressureHPa}});
+    }
+    store.setState({readings});
+    sensorFeed.emitReadings();
+    lastFixTimeMs = clock.getTimeMs();
+    return waitUntilIdle();
+  }
+
+  store.subscribe(changes => {
+    saveSimulatorState(store.getState());
+    applyDeviceState(services, store.getState(), changes);
+    if (changes.appStatus) {
+      applyAppStatus();
+    }
+  });
+  store.setState(store.getState());
+
+  return {
+    ...store,
+    services,
+    waitUntilIdle,
+    getAppProcess: () => appProcess,
+    setFix(readings) {
+      if (lastFixTimeMs === clock.getTimeMs()) {
+        clock.advanceTime(1000);
+      }
+      return emitReadings(readings);
+    },
+    async move({durationS, ...readings}) {
+      await emitReadings(readings);
+      for (let second = 0; second < durationS; second += 1) {
+        sensorFeed.moveOneSecond();
+        await waitUntilIdle();
+      }
+      lastFixTimeMs = clock.getTimeMs();
+    },
+    advanceTime(durationMs) {
+      clock.advanceTime(durationMs);
+      return waitUntilIdle();
+    },
+    storeSettings: settings =>
+      writeSettings(services.keyValueStorage, settings),
+    async addSampleTrips(trips = SAMPLE_TRIPS) {
+      const {appStatus} = store.getState();
+      store.setState({appStatus: 'terminated'});
+      try {
+        await openDatabase(services.sql);
+        return await storeSampleTrips(services, trips);
+      } finally {
+        store.setState({appStatus});
+      }
+    },
+  };
+}
