@@ -31,7 +31,7 @@ function findChromium(): string {
 export const previewServer = {
   name: 'preview',
   command:
-    'vite build --config dev/vite.config.mts --mode development --logLevel error && vite preview --config dev/vite.config.mts',
+    'vite build --config dev/vite.config.mts --mode development && vite preview --config dev/vite.config.mts',
   env: {
     NODE_ENV: 'development',
     RHUMB_PREVIEW_PORT: previewPort,

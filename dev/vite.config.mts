@@ -81,5 +81,6 @@ export default defineConfig({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {checks: {pluginTimings: false}},
   },
 });

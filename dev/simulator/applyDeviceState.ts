@@ -19,6 +19,9 @@ export function applyDeviceState(
   if (changes.storageFault) {
     services.sql.setStorageFault(state.storageFault);
   }
+  if (changes.addressSource && changes.addressSource !== 'server') {
+    services.addressClient.setResponse({mode: changes.addressSource});
+  }
   if (changes.sensors) {
     services.sensorSource.setAvailability(state.sensors);
   }

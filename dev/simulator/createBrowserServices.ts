@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
+import {createAddressClient} from '../../src/api/createAddressClient';
 import {createFakeClock} from '../fakes/createFakeClock';
 import {createFakePermissions} from '../fakes/createFakePermissions';
 import {
@@ -48,5 +49,22 @@ export async function createBrowserServices(
     Gradient: SvgGradient,
     logError: (message, error) => console.error(message, error),
   });
-  return {...services, sql};
+  const serverClient = createAddressClient('/api');
+
+  return {
+    ...services,
+    sql,
+    addressClient: {
+      ...services.addressClient,
+      fetchAddress(coordinates) {
+        const {addressSource, isOnline} = store.getState();
+        // The fake rejects while the simulator is offline, whereas the browser's network stays up.
+        const client =
+          addressSource === 'server' && isOnline
+            ? serverClient
+            : services.addressClient;
+        return client.fetchAddress(coordinates);
+      },
+    },
+  };
 }

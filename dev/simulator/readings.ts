@@ -15,11 +15,12 @@ export interface Readings extends Coordinates {
   /** Magnetic. The phone moves in the direction in which it points. */
   headingDeg: number;
   headingAccuracyDeg: number;
+  /** True minus magnetic heading. Null makes true north invalid. */
+  declinationDeg: number | null;
   pitchDeg: number;
   rollDeg: number;
 }
 
-const MAGNETIC_DECLINATION_DEG = 3;
 const VERTICAL_ACCURACY_M = 4;
 
 /** Returns the pressure of the International Standard Atmosphere. */
@@ -37,12 +38,13 @@ export const INITIAL_READINGS: Readings = {
   pressureHPa: getPressureHPa(460),
   headingDeg: 0,
   headingAccuracyDeg: 10,
+  declinationDeg: 3,
   pitchDeg: 0,
   rollDeg: 0,
 };
 
-export function getCourseDeg({headingDeg}: Readings): number {
-  return (headingDeg + MAGNETIC_DECLINATION_DEG) % 360;
+export function getCourseDeg({headingDeg, declinationDeg}: Readings): number {
+  return (headingDeg + (declinationDeg ?? 0) + 360) % 360;
 }
 
 export function createFix(readings: Readings, timeMs: number): RawFix {
@@ -66,7 +68,10 @@ export function createHeadingSample(
 ): HeadingSample {
   return {
     magneticHeadingDeg: readings.headingDeg,
-    trueHeadingDeg: hasLocation ? getCourseDeg(readings) : null,
+    trueHeadingDeg:
+      hasLocation && readings.declinationDeg !== null
+        ? getCourseDeg(readings)
+        : null,
     accuracyDeg: readings.headingAccuracyDeg,
   };
 }

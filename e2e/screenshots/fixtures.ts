@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {test as base} from '../fixtures';
+import {scaleText} from './scaleText';
 import {waitUntilStable} from './waitUntilStable';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
@@ -12,9 +13,11 @@ interface ScreenshotFixtures {
 
 export const test = base.extend<ScreenshotFixtures>({
   fontScale: [1, {option: true}],
-  captureState: ({page}, provide, {project}) =>
+  captureState: ({page, fontScale}, provide, {project}) =>
     provide(async stateName => {
       const prefix = project.name === 'default' ? '' : `${project.name}-`;
+      await page.evaluate(waitUntilStable);
+      await page.evaluate(scaleText, fontScale);
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({colorScheme});
         await page.evaluate(waitUntilStable);
