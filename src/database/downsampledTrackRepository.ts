@@ -1,0 +1,51 @@
+import {
+  parseTrack,
+  serializeTrack,
+  TRACK_VERSION,
+  type DownsampledTrack,
+} from '../domain/route/downsampledTrack';
+import {buildThumbnailPath} from '../domain/route/thumbnailPath';
+import type {SqlDriver} from '../services/SqlDriver';
+
+/** Returns null when the track is missing or has another format version. */
+export async function findDownsampledTrack(
+  sql: SqlDriver,
+  tripId: string,
+): Promise<DownsampledTrack | null> {
+  const [row] = await sql.executeQuery<{track: string}>(
+    'SELECT track FROM downsampled_tracks JOIN trips ON id = tripId WHERE id = ? AND trackVersion = ?',
+    [tripId, TRACK_VERSION],
+  );
+  return row ? parseTrack(row.track) : null;
+}
+
+/** Stores `track` and its thumbnail path, unless the trip was deleted while they were built. */
+export function storeDownsampledTrack(
+  sql: SqlDriver,
+  tripId: string,
+  track: DownsampledTrack,
+): Promise<void> {
+  return sql.executeBatch([
+    {
+      query: `INSERT OR REPLACE INTO downsampled_tracks (tripId, track)
+        SELECT id, ? FROM trips WHERE id = ? AND deleted = 0`,
+      params: [serializeTrack(track), tripId],
+    },
+    {
+      query:
+        'UPDATE trips SET trackVersion = ?, thumbnailPath = ? WHERE id = ? AND deleted = 0',
+      params: [TRACK_VERSION, buildThumbnailPath(track.samples), tripId],
+    },
+  ]);
+}
+
+/** Lists the visible trips whose track is missing or outdated. The order is that of `trips_by_track_version`. */
+export async function listTripIdsWithoutTrack(
+  sql: SqlDriver,
+): Promise<string[]> {
+  const rows = await sql.executeQuery<{id: string}>(
+    'SELECT id FROM visible_trips WHERE trackVersion < ? ORDER BY trackVersion DESC, startedAt DESC',
+    [TRACK_VERSION],
+  );
+  return rows.map(row => row.id);
+}
