@@ -13,6 +13,8 @@ import {
   type TestServices,
 } from './launchTestApp';
 
+// Animations and toasts advance only when a test says so.
+jest.useFakeTimers();
 setUpTests();
 
 const FRAME = {x: 0, y: 0, width: 393, height: 852};

@@ -31,7 +31,7 @@ export function HeadUpReadout({
   ];
 
   return (
-    <View style={styles.area} onLayout={onLayout}>
+    <View testID="head-up-area" style={styles.area} onLayout={onLayout}>
       {width > 0 && (
         <View
           testID="head-up-readout"

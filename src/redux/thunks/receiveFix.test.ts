@@ -1,0 +1,113 @@
+import {
+  launchAndStartTrip,
+  readPoints,
+  stopAndReadTrip,
+} from '../../../test/recorderHelpers';
+import {emitFix, moveNorth} from '../../../test/simulateMovement';
+import {
+  noticeDismissed,
+  selectRecorderNotice,
+  selectRecordingStatistics,
+} from '../slices/recorderSlice';
+
+let app;
+let services;
+
+beforeEach(async () => {
+  app = await launchAndStartTrip();
+  services = app.services;
+});
+
+test('stores every field of a point', async () => {
+  services.sensorSource.emitPressure(955);
+  await moveNorth(services, {speedMps: 5, durationS: 1, courseDeg: 2});
+
+  const trip = await stopAndReadTrip(app);
+
+  const [point] = await readPoints(app, trip.id);
+  expect(point).toEqual({
+    id: expect.stringMatching(/^[0-9a-f-]{36}$/),
+    tripId: trip.id,
+    sequence: 0,
+    segment: 0,
+    t: Date.parse(trip.startedAt),
+    lat: 47,
+    lon: 9,
+    hAccM: 5,
+    speedMps: 5,
+    courseDeg: 2,
+    altGpsM: 500,
+    altFusedM: expect.closeTo(500),
+    pressureHPa: 955,
+  });
+});
+
+test('ignores a cached first fix from before Start', async () => {
+  await emitFix(services, {
+    t: services.clock.getTimeMs() - 600_000,
+    northM: -3000,
+  });
+  await moveNorth(services, {speedMps: 1.4, durationS: 100});
+
+  expect((await stopAndReadTrip(app)).distanceM).toBeCloseTo(140);
+});
+
+describe('with one fix 2 km off after a 30 s gap', () => {
+  let trip;
+
+  beforeEach(async () => {
+    await moveNorth(services, {speedMps: 1.4, durationS: 100});
+    services.clock.advanceTime(30_000);
+    await emitFix(services, {northM: 182, lon: 9.0264, speedMps: 1.4});
+    services.clock.advanceTime(1000);
+    await moveNorth(services, {northM: 183.4, speedMps: 1.4, durationS: 69});
+    trip = await stopAndReadTrip(app);
+  });
+
+  test('counts only the walk before and after it', () => {
+    expect(trip.distanceM).toBeCloseTo(1.4 * (100 + 65));
+  });
+
+  test('removes that fix from the route', async () => {
+    const points = await readPoints(app, trip.id);
+
+    expect(new Set(points.map(point => point.lon))).toEqual(new Set([9]));
+  });
+
+  test('loses no elapsed time', () => {
+    expect(trip.totalTimeS).toBe(200);
+  });
+});
+
+describe('when storage fills up', () => {
+  beforeEach(async () => {
+    await moveNorth(services, {speedMps: 10, durationS: 10});
+    services.sql.setStorageFault('full');
+    await moveNorth(services, {northM: 100, speedMps: 10, durationS: 5});
+  });
+
+  test('tells the user', () => {
+    expect(selectRecorderNotice(app.store.getState())).toBe('writeFailed');
+  });
+
+  test('does not repeat a dismissed notice at each fix', async () => {
+    app.store.dispatch(noticeDismissed());
+
+    await moveNorth(services, {northM: 150, speedMps: 10, durationS: 2});
+
+    expect(selectRecorderNotice(app.store.getState())).toBeNull();
+  });
+
+  test('counts only the points that are on disk', () => {
+    expect(
+      selectRecordingStatistics(app.store.getState()).distanceM,
+    ).toBeCloseTo(100);
+  });
+
+  test('continues by itself once there is space', async () => {
+    services.sql.setStorageFault('none');
+    await moveNorth(services, {northM: 150, speedMps: 10, durationS: 5});
+
+    expect((await stopAndReadTrip(app)).distanceM).toBeCloseTo(200);
+  });
+});

@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+import {relaunchTestApp} from '../../../test/launchTestApp';
+import {
+  launchAndStartTrip,
+  readPoints,
+  stopAndReadTrip,
+} from '../../../test/recorderHelpers';
+import {emitFix, moveNorth} from '../../../test/simulateMovement';
+import {selectToast} from '../slices/interfaceSlice';
+import {
+  selectRecorderNotice,
+  selectRecording,
+  selectRecordingStatistics,
+} from '../slices/recorderSlice';
+import {pauseTrip, resumeTrip, stopTrip} from './recorderCommands';
+
+describe('after a kill at 500 points', () => {
+  let app;
+
+  beforeEach(async () => {
+    const killedApp = await launchAndStartTrip();
+    await moveNorth(killedApp.services, {speedMps: 5, durationS: 499});
+    app = await relaunchTestApp(killedApp);
+  });
+
+  test('offers Resume or Finish', () => {
+    expect(selectRecorderNotice(app.store.getState())).toBe('interrupted');
+  });
+
+  test('Finish keeps every point', async () => {
+    const trip = await stopAndReadTrip(app);
+
+    expect(await readPoints(app, trip.id)).toHaveLength(500);
+  });
+
+  test('Finish ends the trip at its last point', async () => {
+    expect(await stopAndReadTrip(app)).toMatchObject({
+      startedAt: '2027-01-02T09:00:00.000Z',
+      endedAt: '2027-01-02T09:08:19.000Z',
+      totalTimeS: 499,
+    });
+  });
+});
+
+test('two kills duplicate no point', async () => {
+  const firstApp = await launchAndStartTrip();
+  await moveNorth(firstApp.services, {speedMps: 10, durationS: 100});
+  const secondApp = await relaunchTestApp(firstApp);
+  await secondApp.store.dispatch(resumeTrip());
+  await moveNorth(secondApp.services, {
+    northM: 1500,
+    speedMps: 10,
+    durationS: 100,
+  });
+  const thirdApp = await relaunchTestApp(secondApp);
+
+  const trip = await stopAndReadTrip(thirdApp);
+
+  const times = (await readPoints(thirdApp, trip.id)).map(point => point.t);
+  expect(times).toEqual([...new Set(times)].sort());
+  expect(trip.distanceM).toBeCloseTo(2000);
+});
+
+test('Finish discards a trip that was killed before its first fix', async () => {
+  const {services, store} = await relaunchTestApp(await launchAndStartTrip());
+
+  await store.dispatch(stopTrip());
+
+  expect(await services.sql.executeQuery('SELECT id FROM trips')).toEqual([]);
+  expect(selectToast(store.getState())).toEqual({
+    messageKey: 'recording.tooShort',
+  });
+});
+
+test('a recovered trip of 199,990 points rolls over after 10 more', async () => {
+  const killedApp = await launchAndStartTrip();
+  await killedApp.services.sql.executeQuery(`
+    WITH RECURSIVE numbers (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM numbers LIMIT 199990)
+    INSERT INTO track_points (tripId, sequence, id, segment, t, lat, lon, hAccM)
+    SELECT tripId, n, n, 0, startedAtMs + n * 1000, 47, 9, 5 FROM numbers, segments`);
+  const app = await relaunchTestApp(killedApp, 200_000_000);
+  await app.store.dispatch(resumeTrip());
+
+  await moveNorth(app.services, {speedMps: 5, durationS: 19});
+
+  const trips = await app.services.sql.executeQuery(`
+    SELECT status, count(*) AS storedPointCount FROM trips JOIN track_points ON tripId = trips.id
+    GROUP BY tripId ORDER BY startedAt`);
+  expect(trips).toEqual([
+    {status: 'finished', storedPointCount: 200_000},
+    {status: 'recording', storedPointCount: 10},
+  ]);
+});
+
+const eventArbitrary = fc.oneof(
+  {weight: 1, arbitrary: fc.constantFrom('pause', 'resume', 'resume')},
+  {
+    weight: 10,
+    arbitrary: fc.record({
+      intervalMs: fc.constantFrom(0, 400, 1000, 1000, 1000, 15_000),
+      stepM: fc.constantFrom(0, 1, 3, 8, 30, -4, 300, 2000),
+      hAccM: fc.constantFrom(-1, 4, 4, 4, 25, 80),
+      speedMps: fc.constantFrom(-1, 0, 1.5, 9),
+      pressureHPa: fc.integer({min: 950, max: 953}),
+    }),
+  },
+);
+
+async function playEvents({services, store}, events) {
+  let northM = 0;
+  for (const event of events) {
+    if (typeof event === 'string') {
+      await store.dispatch(event === 'pause' ? pauseTrip() : resumeTrip());
+      continue;
+    }
+    northM += event.stepM;
+    services.clock.advanceTime(event.intervalMs);
+    services.sensorSource.emitPressure(event.pressureHPa);
+    await emitFix(services, {
+      northM,
+      hAccM: event.hAccM,
+      speedMps: event.speedMps,
+    });
+  }
+}
+
+function getTotals({store}) {
+  const state = store.getState();
+  return {
+    ...selectRecordingStatistics(state),
+    pointCount: selectRecording(state).filter.pointCount,
+  };
+}
+
+test('totals recomputed after a kill at any moment equal the live ones', async () => {
+  const property = fc.asyncProperty(
+    fc.array(eventArbitrary, {maxLength: 60, size: 'max'}),
+    async events => {
+      const app = await launchAndStartTrip();
+      await playEvents(app, events);
+
+      expect(getTotals(await relaunchTestApp(app))).toEqual(getTotals(app));
+    },
+  );
+
+  await fc.assert(property, {seed: 1, numRuns: 100});
+});
