@@ -10,11 +10,13 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Removes case and accents, so that "zurich" matches "Zürich". */
+/** Removes case, accents and curly quotes, so that "zurich" matches "Zürich". */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[“”„«»]/g, '"')
     .replace(/[ßæœøłđıς]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter);
 }

@@ -13,7 +13,7 @@ import {
   selectAltitudeFusion,
   selectLiveAltitudeM,
 } from '../../redux/slices/readingsSlice';
-import {SensorReading} from './SensorReading';
+import {SensorReading} from '../common/SensorReading';
 
 export function AltitudeAndPressure(): ReactElement {
   const {t} = useTranslation();

@@ -30,6 +30,8 @@ export const TRIPS_MIGRATION: string[] = [
   )`,
   `CREATE UNIQUE INDEX one_unfinished_trip ON trips ((status <> 'finished')) WHERE status <> 'finished'`,
   `CREATE INDEX hidden_trips ON trips (visibility) WHERE visibility <> 'visible'`,
+  // Import finds an identical trip through this index.
+  `CREATE INDEX trips_by_size ON trips (pointCount, distanceM)`,
   `CREATE VIEW visible_trips AS
     SELECT * FROM trips WHERE status = 'finished' AND deleted = 0 AND visibility = 'visible'`,
   `CREATE TABLE segments (

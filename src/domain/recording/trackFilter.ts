@@ -7,11 +7,11 @@ import {
 } from './accumulator';
 import {getIntervalS} from './distanceWindow';
 
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 // Below 1 s, because fixes at 1 Hz arrive with jitter.
 const MIN_INTERVAL_S = 0.9;
 const MIN_STEP_M = 5;
-const MAX_IMPLIED_SPEED_MPS = 100;
+export const MAX_IMPLIED_SPEED_MPS = 100;
 const DEVICE_SPEED_MARGIN = 1.5;
 const MAX_CONSECUTIVE_JUMP_COUNT = 4;
 const MIN_OUTLIER_DISTANCE_M = 100;
@@ -84,13 +84,10 @@ function replaceLastPoint(
 }
 
 /** Movement that the device's own speed confirms is not a jump, as on a fast train. */
-function getJumpLimitMps(from: Measurement, to: Measurement): number {
+function getConfirmedSpeedMps(from: Measurement, to: Measurement): number {
   const fromSpeedMps = from.speedMps ?? to.speedMps ?? 0;
   const toSpeedMps = to.speedMps ?? fromSpeedMps;
-  return Math.max(
-    MAX_IMPLIED_SPEED_MPS,
-    DEVICE_SPEED_MARGIN * Math.min(fromSpeedMps, toSpeedMps),
-  );
+  return DEVICE_SPEED_MARGIN * Math.min(fromSpeedMps, toSpeedMps);
 }
 
 /**
@@ -111,9 +108,11 @@ function isReturnFromOutlier(
   );
 }
 
+/** Import raises `maxImpliedSpeedMps` for a flight. */
 export function filterMeasurement(
   filter: TrackFilter,
   measurement: Measurement,
+  maxImpliedSpeedMps = MAX_IMPLIED_SPEED_MPS,
 ): FilterResult {
   if (measurement.hAccM > MAX_ACCURACY_M) {
     return {filter, point: null};
@@ -133,7 +132,9 @@ export function filterMeasurement(
   if (intervalS < MIN_INTERVAL_S && stepM < MIN_STEP_M) {
     return {filter, point: null};
   }
-  const isJump = stepM / intervalS > getJumpLimitMps(lastPoint, measurement);
+  const isJump =
+    stepM / intervalS >
+    Math.max(maxImpliedSpeedMps, getConfirmedSpeedMps(lastPoint, measurement));
   if (isJump && filter.consecutiveJumpCount < MAX_CONSECUTIVE_JUMP_COUNT) {
     return {
       filter: {

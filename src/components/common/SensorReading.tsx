@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../../theme/useColors';
-import {AppText} from '../common/AppText';
+import {AppText} from './AppText';
 
 interface SensorReadingProps {
   icon: LucideIcon;
