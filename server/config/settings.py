@@ -51,6 +51,7 @@ DATABASES = {
 DATABASES["default"]["OPTIONS"] = {
     # Client-side binding puts coordinates in the statement text, which PostgreSQL logs on failure.
     "server_side_binding": True,
+    "prepare_threshold": 5,  # Plans the lookup once for each connection, not for each request.
     "connect_timeout": 2,  # Seconds.
     "tcp_user_timeout": 2000,  # Milliseconds; covers a host that vanishes while connected.
     **DATABASES["default"].get("OPTIONS", {}),

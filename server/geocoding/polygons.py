@@ -10,7 +10,7 @@ from geocoding.projection import project_coordinate
 Coordinate = tuple[float, float]  # (lat, lon)
 
 
-class PolygonField(models.TextField):  # type: ignore[type-arg]  # Generic only in the stubs.
+class PolygonField(models.TextField):
     """A polygon in Web Mercator. Its Python value is the literal from format_polygon."""
 
     def db_type(self, connection: BaseDatabaseWrapper) -> str:

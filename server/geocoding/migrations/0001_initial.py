@@ -2,8 +2,9 @@
 
 import django.contrib.postgres.indexes
 import django.db.models.deletion
-import geocoding.polygons
 from django.db import migrations, models
+
+import geocoding.polygons
 
 
 class Migration(migrations.Migration):
