@@ -1,4 +1,5 @@
 export type GpxErrorCode =
+  | 'unreadable'
   | 'notGpx'
   | 'truncated'
   | 'malformed'

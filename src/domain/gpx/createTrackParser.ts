@@ -28,10 +28,9 @@ export function createTrackParser(
     startedAtMs: null,
     exportedPointCount: null,
   };
-  let track: GpxTrack = {header, partIndex: 0, segments: []};
+  let track: GpxTrack = {header, partIndex: 0, pointCount: 0, segments: []};
   let segment = createGpxSegment();
   let openPoint: GpxPoint | null = null;
-  let pointCount = 0;
   let hasReadTime = false;
 
   function finishSegment(): void {
@@ -50,13 +49,17 @@ export function createTrackParser(
   function startNextPart(): void {
     const lastPoint = segment.points.at(-1);
     finishTrack();
-    track = {header, partIndex: track.partIndex + 1, segments: []};
     segment = createGpxSegment(lastPoint ? [{...lastPoint}] : []);
-    pointCount = segment.points.length;
+    track = {
+      header,
+      partIndex: track.partIndex + 1,
+      pointCount: segment.points.length,
+      segments: [],
+    };
   }
 
   function addPoint(point: GpxPoint): void {
-    if (pointCount === MAX_TRIP_POINT_COUNT) {
+    if (track.pointCount === MAX_TRIP_POINT_COUNT) {
       startNextPart();
     }
     const lastPoint = segment.points.at(-1);
@@ -65,7 +68,7 @@ export function createTrackParser(
         lastPoint.pathLengthM + getDistanceM(lastPoint, point);
     }
     segment.points.push(point);
-    pointCount += 1;
+    track.pointCount += 1;
   }
 
   function closePointElement(

@@ -29,9 +29,18 @@ export interface GpxTrack {
   /** Shared by all parts. A name that follows the points arrives with the last part. */
   header: GpxTrackHeader;
   partIndex: number;
+  pointCount: number;
   segments: GpxSegment[];
 }
 
 export function createGpxSegment(points: GpxPoint[] = []): GpxSegment {
   return {points, startedAtMs: null, endedAtMs: null};
+}
+
+/** Returns the duration or the unfiltered length from the first of `points` to the last. */
+export function getSpan(
+  points: GpxPoint[],
+  field: 't' | 'pathLengthM',
+): number {
+  return (points.at(-1)?.[field] ?? 0) - (points[0]?.[field] ?? 0);
 }

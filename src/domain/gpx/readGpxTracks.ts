@@ -8,7 +8,7 @@ const MAX_FILE_SIZE_BYTES = 500_000_000;
 const CHUNK_SIZE_BYTES = 64 * 1024;
 const ROOT_END_TAG_PATTERN = /<\/([\w.-]+:)?gpx\s*>/i;
 
-export interface ByteSource {
+interface ByteSource {
   sizeBytes: number;
   /** Returns fewer than `length` bytes only at the end of the file. */
   readBytes(offset: number, length: number): Promise<Uint8Array>;
@@ -50,6 +50,7 @@ async function assertRootEndTag(
 export async function readGpxTracks(
   source: ByteSource,
   processTrack: (track: GpxTrack) => void | Promise<void>,
+  reportParsedBytes?: (byteCount: number) => void,
 ): Promise<{hasWaypoints: boolean}> {
   const {sizeBytes} = source;
   if (sizeBytes > MAX_FILE_SIZE_BYTES) {
@@ -71,6 +72,7 @@ export async function readGpxTracks(
     if (isFirstChunk && parser.isRootOpen()) {
       await assertRootEndTag(source, createDecoder(firstChunk));
     }
+    reportParsedBytes?.(offset + chunk.length);
     for (const track of tracks) {
       await processTrack(track);
     }

@@ -72,22 +72,24 @@ function watchOpenedFiles(listener: (path: string) => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-export const nativeFiles: Files = {
-  pickFiles,
-  watchOpenedFiles,
-  getSizeBytes: async path => (await stat(path)).size,
-  readBytes: async (path, offset, length) =>
-    fromBase64(await read(path, length, offset, 'base64')),
-  async createFile(fileName) {
-    const path = await createTemporaryPath(fileName);
-    await writeFile(path, '');
-    return path;
-  },
-  appendText: (path, text) =>
-    appendFile(path, toBase64(utf8fromStringLoose(text)), 'base64'),
-  async shareFile(path) {
-    const {action} = await Share.share({url: convertPathToUrl(path)});
-    return action === Share.sharedAction;
-  },
-  deleteFile: unlink,
-};
+export function createNativeFiles(): Files {
+  return {
+    pickFiles,
+    watchOpenedFiles,
+    getSizeBytes: async path => (await stat(path)).size,
+    readBytes: async (path, offset, length) =>
+      fromBase64(await read(path, length, offset, 'base64')),
+    async createFile(fileName) {
+      const path = await createTemporaryPath(fileName);
+      await writeFile(path, '');
+      return path;
+    },
+    appendText: (path, text) =>
+      appendFile(path, toBase64(utf8fromStringLoose(text)), 'base64'),
+    async shareFile(path) {
+      const {action} = await Share.share({url: convertPathToUrl(path)});
+      return action === Share.sharedAction;
+    },
+    deleteFile: unlink,
+  };
+}
