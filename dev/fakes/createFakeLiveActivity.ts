@@ -2,15 +2,12 @@ import type {
   LiveActivity,
   LiveActivityContent,
 } from '../../src/services/LiveActivity';
-import type {Unsubscribe} from '../../src/services/Unsubscribe';
-import {createEmitter} from './createEmitter';
 
 export interface FakeLiveActivity extends LiveActivity {
   /** Counts the calls that succeeded. */
   readonly callCounts: {start: number; update: number};
   /** Returns what the Lock Screen shows, or null when no activity is running. */
   getContent(): LiveActivityContent | null;
-  watchChanges(listener: () => void): Unsubscribe;
   /** Acts as the switch in the system settings: turning it off ends the activity. */
   setIsAllowed(isAllowed: boolean): void;
   /** Makes every asynchronous call reject. */
@@ -20,15 +17,9 @@ export interface FakeLiveActivity extends LiveActivity {
 }
 
 export function createFakeLiveActivity(): FakeLiveActivity {
-  const changes = createEmitter<void>();
   const callCounts = {start: 0, update: 0};
   const system = {isAllowed: true, isFailing: false};
   let shownContent: LiveActivityContent | null = null;
-
-  function showContent(content: LiveActivityContent | null): void {
-    shownContent = content;
-    changes.emit();
-  }
 
   function throwIfFailing(): void {
     if (system.isFailing) {
@@ -46,28 +37,29 @@ export function createFakeLiveActivity(): FakeLiveActivity {
         throw new Error('activities are disabled in the system settings');
       }
       callCounts.start += 1;
-      showContent(content);
+      shownContent = content;
     },
     async updateActivity(content) {
       throwIfFailing();
       if (shownContent) {
         callCounts.update += 1;
-        showContent(content);
+        shownContent = content;
       }
     },
     async endActivities() {
       throwIfFailing();
-      showContent(null);
+      shownContent = null;
     },
     getContent: () => shownContent,
-    watchChanges: changes.subscribe,
     setIsAllowed(isAllowed) {
       system.isAllowed = isAllowed;
-      showContent(isAllowed ? shownContent : null);
+      shownContent = isAllowed ? shownContent : null;
     },
     setIsFailing(isFailing) {
       system.isFailing = isFailing;
     },
-    dismissActivity: () => showContent(null),
+    dismissActivity() {
+      shownContent = null;
+    },
   };
 }
