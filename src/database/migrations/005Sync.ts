@@ -1,1 +1,24 @@
-export const SYNC_MIGRATION: string[] = [];
+export const SYNC_MIGRATION: string[] = [
+  // One row. It is stored with the trips, so that a restored backup has a matching `changeToken`.
+  `CREATE TABLE sync_state (
+    accountId TEXT,
+    hasZone INTEGER NOT NULL,
+    changeToken TEXT,
+    formatVersion INTEGER NOT NULL,
+    stopReason TEXT CHECK (stopReason IN ('accountChanged', 'dataDeleted'))
+  )`,
+  'INSERT INTO sync_state (hasZone, formatVersion) VALUES (0, 1)',
+  // The latest known version of each record in iCloud. `payload` is kept only while `status` is
+  // `fetched`, and `hasAsset` is valid only while it is `merged`.
+  `CREATE TABLE sync_records (
+    tripId TEXT PRIMARY KEY,
+    tag TEXT NOT NULL,
+    formatVersion INTEGER NOT NULL,
+    payload TEXT,
+    hasAsset INTEGER NOT NULL DEFAULT 0,
+    status TEXT NOT NULL CHECK (status IN ('fetched', 'merged', 'skipped'))
+  )`,
+  // These two keep the cost of a run independent of the number of synced trips.
+  `CREATE INDEX unmerged_records ON sync_records (status) WHERE status <> 'merged'`,
+  `CREATE INDEX unsynced_trips ON trips (syncState) WHERE syncState <> 'synced'`,
+];

@@ -1,0 +1,50 @@
+import {SYNC_FORMAT_VERSION} from '../domain/sync/tripRecord';
+import type {Trip} from '../domain/trip';
+import type {SqlDriver} from '../services/SqlDriver';
+
+/** A trip to upload, with the state of its record. Both fields are null when iCloud has none. */
+export interface PendingUpload {
+  tripId: string;
+  tag: string | null;
+  hasAsset: 0 | 1 | null;
+}
+
+/** A tombstone of a trip that iCloud never had stays on the device. It is uploaded if that trip arrives later. */
+export async function skipUnpublishedTombstones(sql: SqlDriver): Promise<void> {
+  await sql.executeQuery(
+    `UPDATE trips SET syncState = 'synced' WHERE syncState <> 'synced' AND deleted = 1
+      AND NOT EXISTS (SELECT 1 FROM sync_records WHERE tripId = trips.id)`,
+  );
+}
+
+/** The smallest upload comes first, so that deletions can free a full iCloud account. */
+export function listPendingUploads(sql: SqlDriver): Promise<PendingUpload[]> {
+  return sql.executeQuery<PendingUpload>(
+    `SELECT id AS tripId, tag, hasAsset
+      FROM trips LEFT JOIN sync_records ON sync_records.tripId = id
+      WHERE syncState <> 'synced' AND trips.status = 'finished' AND visibility <> 'staged'
+        AND (sync_records.status IS NULL OR sync_records.status = 'merged')
+      ORDER BY iif(hasAsset, 0, pointCount), deleted DESC`,
+  );
+}
+
+/** The trip stays pending if the user edited it after `uploadedTrip` was read. */
+export function markTripUploaded(
+  sql: SqlDriver,
+  uploadedTrip: Trip,
+  tag: string,
+): Promise<void> {
+  const {id, deleted, updatedAt} = uploadedTrip;
+  return sql.executeBatch([
+    {
+      query: `INSERT OR REPLACE INTO sync_records (tripId, tag, formatVersion, hasAsset, status)
+        VALUES (?, ?, ?, ?, 'merged')`,
+      params: [id, tag, SYNC_FORMAT_VERSION, Number(!deleted)],
+    },
+    {
+      query:
+        "UPDATE trips SET syncState = iif(updatedAt = ?, 'synced', 'pending') WHERE id = ?",
+      params: [updatedAt, id],
+    },
+  ]);
+}
