@@ -29,7 +29,7 @@ test('raises the speed limit by one step', async () => {
 
 test('explains a Lock Screen display that the system disables', async () => {
   const services = await createTestServices();
-  services.liveActivity.isAllowed = () => false;
+  services.liveActivity.setIsAllowed(false);
 
   await openSettings({services});
 

@@ -85,6 +85,9 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1},
   cards: {
+    // A single short card still reaches below the curve.
+    minHeight: CARD_OVERLAP + 28,
+    justifyContent: 'flex-end',
     marginTop: -CARD_OVERLAP,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: 16,

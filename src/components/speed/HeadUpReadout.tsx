@@ -39,7 +39,7 @@ export function HeadUpReadout({
           <View
             style={[styles.number, {height: 2 * height, top: -0.53 * height}]}>
             <SpeedNumber
-              maxWidth={width}
+              maxWidth={0.96 * width}
               maxFontSize={height}
               color={isOverLimit ? 'recording' : 'onDark'}
             />

@@ -58,7 +58,7 @@ export function SpeedGauge({size}: {size: number}): ReactElement {
         isOverLimit={isOverLimit}
       />
       <View style={[styles.number, {height: size * 0.97}]}>
-        <SpeedNumber maxWidth={size * 0.5} maxFontSize={size * 0.32} />
+        <SpeedNumber maxWidth={size * 0.46} maxFontSize={size * 0.32} />
       </View>
       {isOverLimit && (
         <View style={[styles.overLimit, {bottom: size * 0.475}]}>

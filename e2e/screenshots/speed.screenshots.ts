@@ -1,0 +1,146 @@
+import {expect, test} from './fixtures';
+
+const IDLE_STATES = {
+  'speed-good': {launch: {}, fix: {speedMps: 10}},
+  'speed-fair': {launch: {}, fix: {speedMps: 1.3, hAccM: 20}},
+  'speed-poor': {launch: {}, fix: {speedMps: 10, hAccM: 45}},
+  'speed-no-fix': {launch: {}, fix: null},
+  'speed-location-off': {
+    launch: {permissions: {location: 'denied'}},
+    fix: null,
+  },
+  'speed-precise-location-off': {
+    launch: {permissions: {isLocationPrecise: false}},
+    fix: {hAccM: 3000},
+  },
+  'speed-no-barometer': {
+    launch: {sensors: {hasBarometer: false}},
+    fix: {speedMps: 6},
+  },
+  'speed-mps': {launch: {settings: {speedUnit: 'mps'}}, fix: {speedMps: 3.4}},
+  'speed-mph': {launch: {settings: {speedUnit: 'mph'}}, fix: {speedMps: 29}},
+  'speed-three-digits': {launch: {}, fix: {speedMps: 35.5}},
+  'tools-speed-alert-exceeded': {
+    launch: {settings: {speedLimitMps: 50 / 3.6}},
+    fix: {speedMps: 18},
+  },
+} as const;
+
+for (const [stateName, {launch, fix}] of Object.entries(IDLE_STATES)) {
+  test(stateName, async ({app, captureState}) => {
+    await app.launch(launch);
+    await app.openTab('Speed');
+    if (fix) {
+      await app.setFix(fix);
+    }
+    await captureState(stateName);
+  });
+}
+
+test('trip too short', async ({app, page, t, captureState}) => {
+  await app.launch();
+  await app.pressButton(t('recording.start'));
+  await app.pressButton(t('recording.stop'));
+  await app.pressButton(t('recording.stopSheet.discard'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureState('speed-trip-too-short');
+});
+
+test('foreground-only permission', async ({app, page, t, captureState}) => {
+  await app.launch({
+    permissions: {location: 'whenInUse'},
+    promptAnswer: 'deny',
+  });
+  await app.pressButton(t('recording.start'));
+  await app.move({speedMps: 10, durationS: 30});
+  await captureState('speed-foreground-only');
+
+  await app.enterBackground();
+  await app.enterForeground();
+  await expect(
+    page.getByText(t('recording.pausedInBackground.title')),
+  ).toBeVisible();
+  await captureState('speed-paused-in-background');
+});
+
+test('head-up display', async ({app, page, t, captureState}) => {
+  await app.launch();
+  await app.pressButton(t('speed.headUpDisplay'));
+  await app.setFix({speedMps: 20});
+  await captureState('tools-head-up-display');
+
+  await page.getByRole('switch', {name: t('speed.mirror')}).click();
+  await captureState('tools-head-up-display-mirrored');
+
+  await page.getByRole('switch', {name: t('speed.rotate')}).click();
+  await app.setFix({speedMps: 34.5});
+  await captureState('tools-head-up-display-rotated');
+});
+
+test.describe('during a trip', () => {
+  test.beforeEach(async ({app, t}) => {
+    await app.launch();
+    await app.pressButton(t('recording.start'));
+    await app.move({speedMps: 13.3, durationS: 20});
+    await app.move({speedMps: 5, durationS: 100});
+    await app.move({speedMps: 10, durationS: 18});
+  });
+
+  test('recording, stop confirmation and pause', async ({
+    app,
+    page,
+    t,
+    captureState,
+  }) => {
+    await captureState('speed-recording');
+
+    await app.pressButton(t('recording.stop'));
+    await captureState('speed-stop-confirmation');
+
+    await app.pressButton(t('recording.stopSheet.keepRecording'));
+    await app.pressButton(t('recording.pause'));
+    await expect(page.getByText(t('recording.paused'))).toBeVisible();
+    await captureState('speed-paused');
+  });
+
+  test('storage full', async ({
+    app,
+    page,
+    t,
+    captureState,
+    allowConsoleError,
+  }) => {
+    allowConsoleError(/disk is full/);
+    await app.setState({storageFault: 'full'});
+    await app.move({speedMps: 10, durationS: 2});
+    await expect(
+      page.getByText(t('recording.writeFailed.title')),
+    ).toBeVisible();
+    await captureState('speed-storage-full');
+  });
+
+  test('permission revoked', async ({app, page, t, captureState}) => {
+    await app.setState({permissions: {location: 'denied'}});
+    await expect(
+      page.getByText(t('recording.permissionRevoked.title')),
+    ).toBeVisible();
+    await captureState('speed-permission-revoked');
+  });
+
+  for (const status of ['recording', 'paused']) {
+    test(`${status} banner on every tab`, async ({app, t, captureState}) => {
+      if (status === 'paused') {
+        await app.pressButton(t('recording.pause'));
+      }
+      for (const tabName of [
+        'Compass',
+        'Level',
+        'Trips',
+        'Settings',
+      ] as const) {
+        await app.openTab(tabName);
+        await captureState(`banner-${status}-${tabName.toLowerCase()}`);
+      }
+    });
+  }
+});
