@@ -20,6 +20,10 @@ const MAX_RECOVERY_COUNT = 3;
 
 async function prepareZone({sql, zone, accountId}: SyncRun): Promise<void> {
   const state = await readSyncState(sql);
+  if (state.stopReason) {
+    // Writing `syncEnabled` can fail after the reason was stored.
+    throw new SyncError(state.stopReason, 'stopReason has not been cleared');
+  }
   if (state.accountId === null) {
     await updateSyncState(sql, {accountId});
   } else if (state.accountId !== accountId) {

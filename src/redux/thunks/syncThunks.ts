@@ -11,6 +11,15 @@ import {
 import {runSync, stopSync} from '../sync/runSync';
 import type {AppThunk} from '../types';
 
+export function restoreStopReason(): AppThunk {
+  return async (dispatch, _getState, {sql}) => {
+    const {stopReason} = await readSyncState(sql);
+    if (stopReason) {
+      dispatch(stopSync(stopReason));
+    }
+  };
+}
+
 /**
  * Requests a run, which starts after the current one. Resolves when it ends, and never rejects:
  * the outcome is in the store. Does nothing while sync is off.
@@ -32,17 +41,6 @@ export function syncNow(): AppThunk {
       }
     }).catch(error => logError('storing the sync state failed', error));
   };
-}
-
-/** The stored reason also overrides `syncEnabled`, in case writing that setting failed. */
-export function restoreStopReason(): AppThunk {
-  return (dispatch, _getState, {enqueueSyncTask, sql}) =>
-    enqueueSyncTask(async () => {
-      const {stopReason} = await readSyncState(sql);
-      if (stopReason) {
-        dispatch(stopSync(stopReason));
-      }
-    });
 }
 
 export function clearStopReason(): AppThunk {
