@@ -88,8 +88,8 @@ export const RouteThumbnail = memo(function RouteThumbnail({
               cx={getX(startPoint)}
               cy={getY(startPoint)}
               r={4}
-              fill={colors.levelTop}
-              stroke={colors.onDark}
+              fill={colors.success}
+              stroke={colors.surface}
               strokeWidth={1.5}
             />
           </>
