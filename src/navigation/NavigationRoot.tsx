@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {useEffect, useMemo, type ReactElement} from 'react';
+import {GpxTransferSheet} from '../components/gpx/GpxTransferSheet';
 import {RecorderNoticeSheet} from '../components/recording/RecorderNoticeSheet';
 import type {ScreenName} from '../domain/screenName';
 import {useAppDispatch} from '../redux/hooks';
@@ -44,6 +45,7 @@ export function NavigationRoot(): ReactElement {
       onStateChange={reportFocusedScreen}>
       <PortalProvider>
         <RootNavigator />
+        <GpxTransferSheet />
         <RecorderNoticeSheet />
       </PortalProvider>
     </NavigationContainer>

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import Flip from 'lucide-react-native/icons/flip-vertical-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
@@ -20,7 +20,7 @@ export function HeadUpDisplayScreen(): ReactElement {
   const goBack = useGoBack();
   const [isMirrored, setIsMirrored] = useSetting('isHeadUpDisplayMirrored');
   const [isLandscape, setIsLandscape] = useSetting('isHeadUpDisplayLandscape');
-  const MirrorIcon = isMirrored ? Check : FlipHorizontal;
+  const MirrorIcon = isMirrored ? Check : Flip;
   const RotateIcon = isLandscape ? Check : RotateCw;
 
   return (

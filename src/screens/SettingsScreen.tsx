@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -10,14 +11,18 @@ import {LockScreenSetting} from '../components/settings/LockScreenSetting';
 import {SettingsSection} from '../components/settings/SettingsSection';
 import {SpeedAlertSettings} from '../components/settings/SpeedAlertSettings';
 import {UnitSettings} from '../components/settings/UnitSettings';
+import {SyncSettings} from '../components/sync/SyncSettings';
 import {useServices} from '../hooks/useServices';
 import {useSetting} from '../hooks/useSetting';
 import {LANGUAGE_NAMES} from '../i18n/languageNames';
+import {useAppDispatch} from '../redux/hooks';
+import {exportAllTrips} from '../redux/thunks/gpxExportThunks';
 import {SCREEN_MARGIN} from '../theme/metrics';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const {appVersion} = useServices();
   const [language] = useSetting('locale');
 
@@ -32,6 +37,12 @@ export function SettingsScreen(): ReactElement {
         <UnitSettings />
         <SettingsSection title={t('common.tabs.Trips')}>
           <LockScreenSetting />
+          <SyncSettings />
+          <LinkRow
+            title={t('settings.exportAll')}
+            icon={Share}
+            onPress={() => dispatch(exportAllTrips())}
+          />
         </SettingsSection>
         <SpeedAlertSettings />
         <SettingsSection title={t('settings.general')}>
