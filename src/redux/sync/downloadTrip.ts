@@ -80,10 +80,12 @@ export async function downloadTrip(
   } catch (error) {
     await discardDownload(sql, tripId);
     const code = getSyncErrorCode(error);
-    // An asset is missing when another device has just deleted the trip. Its tombstone follows.
-    if (code !== 'invalidAsset' && code !== 'recordMissing') {
+    if (code === 'invalidAsset') {
+      run.logError('skipping a downloaded trip', error);
+    } else if (code !== 'recordMissing') {
       throw error;
     }
+    // A missing asset means that another device has just deleted the trip. Its tombstone follows.
     await markRecordSkipped(sql, tripId);
   } finally {
     await assetFiles.deleteFile(assetPath);
