@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import {App} from '../../src/App';
 import type {Simulator} from '../simulator/createSimulator';
+import {LockScreen} from './LockScreen';
 import {PHONE_MODELS} from './phoneModels';
 import {SystemBars} from './SystemBars';
 
@@ -16,6 +17,10 @@ export function PhoneScreen({simulator}: {simulator: Simulator}): ReactElement {
   const appProcess = useSyncExternalStore(
     simulator.subscribe,
     simulator.getAppProcess,
+  );
+  const isInForeground = useSyncExternalStore(
+    simulator.subscribe,
+    () => simulator.getState().appStatus === 'foreground',
   );
   const model =
     least(Object.values(PHONE_MODELS), candidate =>
@@ -30,11 +35,12 @@ export function PhoneScreen({simulator}: {simulator: Simulator}): ReactElement {
   return (
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
-        <div id="app">
+        <div id="app" inert={!isInForeground}>
           {appProcess && (
             <App key={appProcess.id} services={appProcess.services} />
           )}
         </div>
+        {!isInForeground && <LockScreen simulator={simulator} />}
         <SystemBars simulator={simulator} model={model} />
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>

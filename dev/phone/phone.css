@@ -59,3 +59,42 @@ body {
   border-radius: 3px;
   background: #8a929b;
 }
+
+.system-screen {
+  position: fixed;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  justify-content: center;
+  gap: 28px;
+  padding: 11vh 14px 7vh;
+  background: linear-gradient(#3a465c, #141925);
+  color: white;
+  font:
+    16px NunitoSans-Bold,
+    sans-serif;
+}
+
+.system-screen > header {
+  flex: 1;
+  font-size: 20px;
+  text-align: center;
+}
+
+.lock-screen-time {
+  font: 92px/1.1 NunitoSans-ExtraBold;
+}
+
+.system-screen > footer {
+  text-align: center;
+}
+
+.system-screen > footer button {
+  padding: 13px 36px;
+  border: 0;
+  border-radius: 26px;
+  background: rgb(255 255 255 / 18%);
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}

@@ -3,7 +3,7 @@ import {randomLcg, randomNormal} from 'd3-random';
 import {scaleLinear} from 'd3-scale';
 import {getDistanceM, type Coordinates} from '../../src/domain/coordinates';
 import type {SensorSample} from '../sensorLog/parseSensorLog';
-import {getPressureHPa} from '../simulator/readings';
+import {getPressureHPa, VERTICAL_ACCURACY_M} from '../simulator/readings';
 import {getBearingDeg} from './geometry';
 import type {Route, Waypoint} from './routes';
 
@@ -114,7 +114,7 @@ export function generateTrack(route: Route, seed = 1): SensorSample[] {
         speedMps,
         courseDeg: getBearingDeg(position, path.getPosition(distanceM + 20)),
         altGpsM: altitudeM + 0.5 * drawNoise(),
-        vAccM: 4,
+        vAccM: VERTICAL_ACCURACY_M,
       },
       pressureHPa: getPressureHPa(altitudeM),
     });

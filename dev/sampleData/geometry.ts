@@ -13,7 +13,8 @@ export function getDestination(
     courseDeg,
     {units: 'meters'},
   ).geometry.coordinates;
-  return {lat, lon};
+  // Turf does not wrap a longitude at the antimeridian.
+  return {lat, lon: lon - 360 * Math.round(lon / 360)};
 }
 
 export function getBearingDeg(from: Coordinates, to: Coordinates): number {

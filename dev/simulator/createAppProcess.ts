@@ -17,8 +17,15 @@ export function createAppProcess(
   services: Services,
   sensorFeed: SensorFeed,
 ): AppProcess {
-  const {appLifecycle, clock, connectivity, locationSource, sensorSource, sql} =
-    services;
+  const {
+    appLifecycle,
+    clock,
+    connectivity,
+    files,
+    locationSource,
+    sensorSource,
+    sql,
+  } = services;
   const subscriptions = new Set<Unsubscribe>();
   let isTerminated = false;
   let pendingCallCount = 0;
@@ -65,6 +72,11 @@ export function createAppProcess(
         watchConnection: listener =>
           trackSubscription(connectivity.watchConnection(listener)),
       },
+      files: {
+        ...files,
+        watchOpenedFiles: listener =>
+          trackSubscription(files.watchOpenedFiles(listener)),
+      },
       locationSource: {
         watchFixes(observer) {
           queueMicrotask(() => sensorFeed.emitInitialValue('location'));
@@ -98,6 +110,7 @@ export function createAppProcess(
     terminate() {
       isTerminated = true;
       subscriptions.forEach(unsubscribe => unsubscribe());
+      services.setKeepAwake(false);
     },
   };
 }

@@ -1,18 +1,15 @@
-import initSqlJs from 'sql.js';
-import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import {createAddressClient} from '../../src/api/createAddressClient';
+import {createBrowserFiles} from '../fakes/createBrowserFiles';
 import {createFakeClock} from '../fakes/createFakeClock';
 import {createFakePermissions} from '../fakes/createFakePermissions';
 import {
   createFakeServices,
   type FakeServices,
 } from '../fakes/createFakeServices';
-import {
-  createSqlJsDriver,
-  type FakeSqlDriver,
-} from '../fakes/createSqlJsDriver';
+import type {FakeSqlDriver} from '../fakes/createSqlJsDriver';
 import {SvgGradient} from '../fakes/SvgGradient';
 import type {StateStore} from './createStateStore';
+import {createPersistentSqlDriver} from './storage/createPersistentSqlDriver';
 
 export type BrowserServices = FakeServices & {sql: FakeSqlDriver};
 
@@ -20,8 +17,7 @@ export type BrowserServices = FakeServices & {sql: FakeSqlDriver};
 export async function createBrowserServices(
   store: StateStore,
 ): Promise<BrowserServices> {
-  const {Database} = await initSqlJs({locateFile: () => sqlWasmUrl});
-  const sql = createSqlJsDriver(new Database());
+  const sql = await createPersistentSqlDriver();
   const clock = createFakeClock(store.getState().timeMs);
   const permissions = createFakePermissions();
 
@@ -46,6 +42,7 @@ export async function createBrowserServices(
       getItem: async key => localStorage.getItem(`app:${key}`),
       setItem: async (key, value) => localStorage.setItem(`app:${key}`, value),
     },
+    files: createBrowserFiles(),
     Gradient: SvgGradient,
     logError: (message, error) => console.error(message, error),
   });

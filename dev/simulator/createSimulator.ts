@@ -13,10 +13,15 @@ import {
   createBrowserServices,
   type BrowserServices,
 } from './createBrowserServices';
-import {createSensorFeed} from './createSensorFeed';
+import {createSensorFeed, FIX_INTERVAL_MS} from './createSensorFeed';
 import {createStateStore, type StateStore} from './createStateStore';
+import {
+  createTrackPlayer,
+  type TrackPlayer,
+} from './playback/createTrackPlayer';
 import {getPressureHPa, type Readings} from './readings';
 import {loadSimulatorState, saveSimulatorState} from './simulatorState';
+import {removePrivateFiles} from './storage/privateFiles';
 
 export type Movement = Partial<Readings> & {
   speedMps: number;
@@ -26,8 +31,16 @@ export type Movement = Partial<Readings> & {
 /** The simulated phone. The panel and the Playwright tests control the app only through it. */
 export interface Simulator extends StateStore {
   services: BrowserServices;
+  player: TrackPlayer;
   /** Returns null while the app is terminated. */
   getAppProcess(): AppProcess | null;
+  relaunchApp(): void;
+  /** Erases everything stored and reloads the page. */
+  resetPhone(): Promise<void>;
+  /** Stops the app, the clock and all writing to storage until the next page load. */
+  shutDown(): void;
+  /** Pauses the track and sets `readings`. An altitude also sets the matching pressure. */
+  overrideReadings(readings: Partial<Readings>): void;
   /** Emits one fix, first advancing the clock by 1 s if the previous fix has the current time. */
   setFix(readings: Partial<Readings>): Promise<void>;
   /** Emits a fix now and one each second for `durationS`, moving along the heading. */
@@ -51,9 +64,9 @@ export async function createSimulator(): Promise<Simulator> {
   const store = createStateStore(loadSimulatorState());
   const services = await createBrowserServices(store);
   const sensorFeed = createSensorFeed(services, store);
+  const player = await createTrackPlayer(services, store, sensorFeed);
   const {appLifecycle, clock} = services;
   let appProcess: AppProcess | null = null;
-  let lastFixTimeMs: number | null = null;
 
   function applyAppStatus(): void {
     const {appStatus} = store.getState();
@@ -73,19 +86,27 @@ export async function createSimulator(): Promise<Simulator> {
     await appProcess?.waitUntilIdle();
   }
 
-  function emitReadings(readings: Partial<Readings>): Promise<void> {
+  function overrideReadings(readings: Partial<Readings>): void {
+    if (store.getState().isPlaying) {
+      player.pauseTrack();
+    }
     if (readings.altitudeM !== undefined) {
       const pressureHPa = getPressureHPa(readings.altitudeM);
       store.setState({readings: {pressureHPa}});
     }
     store.setState({readings});
-    sensorFeed.emitReadings();
-    lastFixTimeMs = clock.getTimeMs();
-    return waitUntilIdle();
   }
 
-  store.subscribe(changes => {
-    saveSimulatorState(store.getState());
+  function shutDown(): void {
+    stopSaving();
+    store.setState({appStatus: 'terminated', isClockRunning: false});
+    stopApplying();
+  }
+
+  const stopSaving = store.subscribe(() =>
+    saveSimulatorState(store.getState()),
+  );
+  const stopApplying = store.subscribe(changes => {
     applyDeviceState(services, store.getState(), changes);
     if (changes.appStatus) {
       applyAppStatus();
@@ -96,21 +117,40 @@ export async function createSimulator(): Promise<Simulator> {
   return {
     ...store,
     services,
+    player,
+    overrideReadings,
+    shutDown,
     waitUntilIdle,
     getAppProcess: () => appProcess,
+    relaunchApp() {
+      store.setState({appStatus: 'terminated'});
+      store.setState({appStatus: 'foreground'});
+    },
+    async resetPhone() {
+      shutDown();
+      await removePrivateFiles();
+      Object.keys(localStorage)
+        .filter(key => /^(app|simulator):/.test(key))
+        .forEach(key => localStorage.removeItem(key));
+      location.reload();
+    },
     setFix(readings) {
-      if (lastFixTimeMs === clock.getTimeMs()) {
-        clock.advanceTime(1000);
+      if (sensorFeed.hasFixAtCurrentTime()) {
+        clock.advanceTime(FIX_INTERVAL_MS);
       }
-      return emitReadings(readings);
+      overrideReadings(readings);
+      sensorFeed.emitReadings();
+      return waitUntilIdle();
     },
     async move({durationS, ...readings}) {
-      await emitReadings(readings);
+      overrideReadings(readings);
+      sensorFeed.emitReadings();
       for (let second = 0; second < durationS; second += 1) {
-        sensorFeed.moveOneSecond();
         await waitUntilIdle();
+        clock.advanceTime(FIX_INTERVAL_MS);
+        sensorFeed.emitNextPosition();
       }
-      lastFixTimeMs = clock.getTimeMs();
+      await waitUntilIdle();
     },
     advanceTime(durationMs) {
       clock.advanceTime(durationMs);

@@ -21,7 +21,7 @@ export interface Readings extends Coordinates {
   rollDeg: number;
 }
 
-const VERTICAL_ACCURACY_M = 4;
+export const VERTICAL_ACCURACY_M = 4;
 
 /** Returns the pressure of the International Standard Atmosphere. */
 export function getPressureHPa(altitudeM: number): number {

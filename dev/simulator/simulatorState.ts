@@ -5,6 +5,8 @@ import {INITIAL_READINGS, type Readings} from './readings';
 
 export const SIMULATOR_STATE_KEY = 'simulator:state';
 
+export type TrackName = 'walk' | 'ride' | 'drive' | 'file';
+
 export interface SimulatorState {
   appStatus: 'foreground' | 'background' | 'terminated';
   timeMs: number;
@@ -12,7 +14,7 @@ export interface SimulatorState {
   isClockRunning: boolean;
   /** Simulated seconds per real second. */
   clockRate: number;
-  trackName: 'walk' | 'ride' | 'drive' | 'file';
+  trackName: TrackName;
   trackPositionMs: number;
   isPlaying: boolean;
   readings: Readings;

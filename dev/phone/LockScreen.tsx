@@ -1,0 +1,33 @@
+import {useSyncExternalStore, type ReactElement} from 'react';
+import type {Simulator} from '../simulator/createSimulator';
+import {SystemScreen} from './SystemScreen';
+import {useClockText} from './useClockText';
+
+const dateFormat = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+});
+
+export function LockScreen({simulator}: {simulator: Simulator}): ReactElement {
+  const {appStatus, timeMs} = useSyncExternalStore(
+    simulator.subscribe,
+    simulator.getState,
+  );
+  const clockText = useClockText(simulator);
+  const isTerminated = appStatus === 'terminated';
+
+  return (
+    <SystemScreen
+      caption={
+        isTerminated ? 'Rhumb isn’t running' : 'Rhumb is in the background'
+      }
+      actionLabel={isTerminated ? 'Open Rhumb' : 'Unlock'}
+      onAction={() => simulator.setState({appStatus: 'foreground'})}>
+      <header>
+        <div data-text={dateFormat.format(timeMs)} />
+        <div className="lock-screen-time" data-text={clockText} />
+      </header>
+    </SystemScreen>
+  );
+}
