@@ -7,7 +7,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 // The defaults differ from those of `npm run dev`, so that both can run at once.
 const previewPort = process.env.RHUMB_PREVIEW_PORT ?? '5183';
-const serverPort = process.env.RHUMB_SERVER_PORT ?? '8010';
+export const serverPort = process.env.RHUMB_SERVER_PORT ?? '8010';
 const baseURL = `http://localhost:${previewPort}`;
 
 function findChromium(): string {

@@ -3,6 +3,7 @@ import type {TFunction} from 'i18next';
 import type {Language} from '../src/domain/language';
 import {createI18n} from '../src/i18n/createI18n';
 import {AppDriver} from './AppDriver';
+import {runAddressServer, SERVER_START_TIMEOUT_MS} from './runAddressServer';
 
 interface Fixtures {
   app: AppDriver;
@@ -36,6 +37,15 @@ export const test = base.extend<Fixtures>({
       expect(unexpectedErrors, 'console and page errors').toEqual([]);
     },
     {auto: true},
+  ],
+});
+
+/** Also runs the Django server, which needs PostgreSQL. It has one port, so only one test may use it. */
+export const testWithServer = test.extend<{addressServer: void}>({
+  addressServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    ({}, provide) => runAddressServer(provide),
+    {auto: true, timeout: 2 * SERVER_START_TIMEOUT_MS},
   ],
 });
 

@@ -1,4 +1,5 @@
 import {useSyncExternalStore, type ReactElement} from 'react';
+import {ActivityPreview} from '../panel/liveActivity/ActivityPreview';
 import type {Simulator} from '../simulator/createSimulator';
 import {SystemScreen} from './SystemScreen';
 import {useClockText} from './useClockText';
@@ -15,6 +16,7 @@ export function LockScreen({simulator}: {simulator: Simulator}): ReactElement {
     simulator.getState,
   );
   const clockText = useClockText(simulator);
+  const activityContent = simulator.services.liveActivity.getContent();
   const isTerminated = appStatus === 'terminated';
 
   return (
@@ -28,6 +30,9 @@ export function LockScreen({simulator}: {simulator: Simulator}): ReactElement {
         <div data-text={dateFormat.format(timeMs)} />
         <div className="lock-screen-time" data-text={clockText} />
       </header>
+      {activityContent && (
+        <ActivityPreview content={activityContent} timeMs={timeMs} />
+      )}
     </SystemScreen>
   );
 }

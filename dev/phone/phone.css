@@ -85,6 +85,10 @@ body {
   font: 92px/1.1 NunitoSans-ExtraBold;
 }
 
+.system-screen .activity > :not(.activity-lock-screen) {
+  display: none;
+}
+
 .system-screen > footer {
   text-align: center;
 }

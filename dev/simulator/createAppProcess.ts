@@ -94,6 +94,11 @@ export function createAppProcess(
           return trackSubscription(sensorSource.watchPressure(listener));
         },
       },
+      syncStore: {
+        ...services.syncStore,
+        watchAccount: listener =>
+          trackSubscription(services.syncStore.watchAccount(listener)),
+      },
       sql: {
         openConnection: () => deferCall(sql.openConnection),
         executeQuery: (query, params) =>

@@ -81,15 +81,16 @@ export function createSensorFeed(
 
   function scheduleManualFix(): void {
     clock.setTimer(() => {
-      const {isClockRunning, isPlaying} = getState();
-      if (isClockRunning && !isPlaying) {
+      if (!getState().isPlaying) {
         emitNextPosition();
       }
       scheduleManualFix();
     }, FIX_INTERVAL_MS);
   }
 
-  scheduleManualFix();
+  if (getState().isClockRunning) {
+    scheduleManualFix();
+  }
   setInterval(() => {
     const {readings} = getState();
     sensorSource.emitHeading(createHeadingSample(readings, lastFix !== null));

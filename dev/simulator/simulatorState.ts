@@ -10,7 +10,7 @@ export type TrackName = 'walk' | 'ride' | 'drive' | 'file';
 export interface SimulatorState {
   appStatus: 'foreground' | 'background' | 'terminated';
   timeMs: number;
-  /** While false, only `advanceTime`, `setFix` and `move` change the time. */
+  /** When false at page load, only `advanceTime`, `setFix` and `move` change the time. */
   isClockRunning: boolean;
   /** Simulated seconds per real second. */
   clockRate: number;
