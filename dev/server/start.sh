@@ -10,6 +10,7 @@ fi
 
 export ENV_FILE="${ENV_FILE:-.env.development}"
 export DJANGO_SETTINGS_MODULE=config.settings
+export DJANGO_RUNSERVER_HIDE_WARNING=true
 export PYTHONPATH="$PWD"
 export PYTHONUNBUFFERED=1
 exec .venv/bin/python ../dev/server/start_server.py

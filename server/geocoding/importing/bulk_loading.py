@@ -2,7 +2,7 @@ from collections.abc import Iterable, Iterator
 from itertools import islice
 from typing import TypeVar
 
-from django.db import connection
+from django.db import connection, reset_queries
 from django.db.models import Model
 from tqdm import tqdm
 
@@ -16,6 +16,7 @@ def iterate_batches(items: Iterable[Item], progress_label: str) -> Iterator[list
     iterator = iter(tqdm(items, progress_label, unit=" rows", leave=False, disable=None))
     while batch := list(islice(iterator, BATCH_SIZE)):
         yield batch
+        reset_queries()  # With DEBUG on, Django would keep every INSERT in memory.
 
 
 def analyze_table(model: type[Model]) -> None:
