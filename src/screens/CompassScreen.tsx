@@ -24,19 +24,15 @@ export function CompassScreen(): ReactElement {
         <>
           <NorthNote headingStore={headingStore} />
           <CompassInstrument headingStore={headingStore} />
+          <CompassHint headingStore={headingStore} />
         </>
       }
       cards={
-        <>
-          <CompassHint headingStore={headingStore} />
-          {hasLocationPermission ? (
-            <PositionCard />
-          ) : (
-            <LocationOffCard
-              description={t('compass.locationOffDescription')}
-            />
-          )}
-        </>
+        hasLocationPermission ? (
+          <PositionCard />
+        ) : (
+          <LocationOffCard description={t('compass.locationOffDescription')} />
+        )
       }
     />
   );

@@ -11,7 +11,11 @@ import {selectSensorAvailability} from '../../redux/slices/deviceSlice';
 import {Touchable} from '../common/Touchable';
 import {DeviationArc} from './DeviationArc';
 import {DialFace} from './DialFace';
-import {DIAL_RADIUS, LABELED_DIAL_WIDTH} from './dialGeometry';
+import {
+  DIAL_RADIUS,
+  LABELED_DIAL_WIDTH,
+  UNLABELED_DIAL_WIDTH,
+} from './dialGeometry';
 import {DialLabels} from './DialLabels';
 import {DialPointer} from './DialPointer';
 import {HeadingReadout} from './HeadingReadout';
@@ -45,7 +49,7 @@ export function CompassDial({
   }));
   const hasDegreeLabels = width >= MIN_LABELED_WIDTH;
   const scale =
-    width / (hasDegreeLabels ? LABELED_DIAL_WIDTH : 2 * DIAL_RADIUS);
+    width / (hasDegreeLabels ? LABELED_DIAL_WIDTH : UNLABELED_DIAL_WIDTH);
   const diameter = 2 * DIAL_RADIUS * scale;
   const isLocked = lockBearingDeg !== null;
 

@@ -1,14 +1,16 @@
-import type {ReactElement} from 'react';
+import Check from 'lucide-react-native/icons/check';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import type {Coordinates} from '../../domain/coordinates';
 import {formatCoordinates} from '../../domain/format/formatCoordinates';
 import {useServices} from '../../hooks/useServices';
 import {useSetting} from '../../hooks/useSetting';
-import {useAppDispatch} from '../../redux/hooks';
-import {toastShown} from '../../redux/slices/interfaceSlice';
+import {useColors} from '../../theme/useColors';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
+
+const CONFIRMATION_DURATION_MS = 4000;
 
 interface CoordinatesReadingProps {
   position: Coordinates;
@@ -21,15 +23,28 @@ export function CoordinatesReading({
   isCurrent,
 }: CoordinatesReadingProps): ReactElement {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const colors = useColors();
   const {copyToClipboard, feedback} = useServices();
   const [coordFormat] = useSetting('coordFormat');
+  const [isCopied, setIsCopied] = useState(false);
   const text = formatCoordinates(position, coordFormat);
+
+  useEffect(() => {
+    if (!isCopied) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      () => setIsCopied(false),
+      CONFIRMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [isCopied]);
 
   function copyCoordinates(): void {
     copyToClipboard(text);
     feedback.playHaptic('success');
-    dispatch(toastShown('compass.position.copied'));
+    AccessibilityInfo.announceForAccessibility(t('compass.position.copied'));
+    setIsCopied(true);
   }
 
   return (
@@ -43,13 +58,21 @@ export function CoordinatesReading({
       <AppText variant="subtitle" color={isCurrent ? 'text' : 'textMuted'}>
         {text}
       </AppText>
-      <AppText variant="caption" color="textMuted">
-        {t('compass.position.holdToCopy')}
-      </AppText>
+      <View style={styles.caption}>
+        {isCopied && <Check size={16} color={colors.success} />}
+        <AppText
+          variant="caption"
+          color={isCopied ? 'success' : 'textMuted'}
+          style={styles.captionText}>
+          {t(`compass.position.${isCopied ? 'copied' : 'holdToCopy'}`)}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   reading: {gap: 2},
+  caption: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  captionText: {flex: 1},
 });

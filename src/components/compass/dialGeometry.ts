@@ -6,5 +6,6 @@ export const TICK_OUTER_RADIUS = 144;
 
 /** The width of the dial with its degree labels. */
 export const LABELED_DIAL_WIDTH = 356;
+export const UNLABELED_DIAL_WIDTH = 308;
 /** The pointer above the degree labels needs the extra height. */
 export const DIAL_ASPECT_RATIO = LABELED_DIAL_WIDTH / 376;
