@@ -25,12 +25,21 @@ export function listEndpointsWithoutAddress(
   );
 }
 
-/** Leaves a deleted trip as it is. An address is derived from the points, so `updatedAt` does not change. */
+/**
+ * Leaves a deleted trip as it is. The address syncs, but `updatedAt` does not change, so that a
+ * lookup never wins over an edit on another device.
+ */
 export async function writeTripAddress(
   sql: SqlDriver,
   {tripId, field}: AddressField,
   text: string | null,
 ): Promise<void> {
   const {query, params} = buildTripUpdate(tripId, {[field]: text});
-  await sql.executeBatch([{query: `${query} AND ${IS_NOT_DELETED}`, params}]);
+  await sql.executeBatch([
+    {query: `${query} AND ${IS_NOT_DELETED}`, params},
+    {
+      query: `UPDATE trips SET syncState = 'pending' WHERE id = ? AND syncState = 'synced' AND ${IS_NOT_DELETED}`,
+      params: [tripId],
+    },
+  ]);
 }

@@ -150,13 +150,13 @@ describe('an opened trip', () => {
     });
   });
 
-  test('keeps updatedAt and syncState', async () => {
+  test('becomes pending for sync and keeps updatedAt', async () => {
     const app = await openTrip();
 
     expect(await readTripRow(app)).toMatchObject({
       startAddress: ADDRESS,
       updatedAt: app.trip.updatedAt,
-      syncState: 'synced',
+      syncState: 'pending',
     });
   });
 

@@ -60,7 +60,7 @@ function fillTripAddresses(tripId: string): AppThunk<Promise<Coordinates[]>> {
       }
       try {
         await writeTripAddress(sql, endpoint, address.text);
-        dispatch(tripsChanged({needsUpload: false}));
+        dispatch(tripsChanged({needsUpload: true}));
       } catch (error) {
         logError(`writing ${endpoint.field} failed`, error);
       }
