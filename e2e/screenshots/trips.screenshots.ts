@@ -1,12 +1,13 @@
 import {getTripRow, SHORT_SWIPE_DISTANCE, swipeRow} from '../tripRows';
 import {expect, test} from './fixtures';
 
-test('loading', async ({app, page, captureState}) => {
+test('loading', async ({app, page, t, captureState}) => {
   await app.launch();
   await page.evaluate(() => {
     window.simulator.services.sql.executeQuery = () => new Promise(() => {});
   });
-  await app.openTab('Trips');
+  // `openTab` would wait for the stalled query.
+  await page.getByRole('tab', {name: t('common.tabs.Trips')}).click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureState('trips-loading');
 });

@@ -62,14 +62,16 @@ export function SwipeDeleteAction({
           onAccessibilityTap={onPress}
           onPress={onPress}
           style={styles.button}>
-          <Trash size={22} color={colors.onDark} />
-          <AppText
-            variant="captionStrong"
-            color="onDark"
-            numberOfLines={1}
-            adjustsFontSizeToFit>
-            {t('trips.delete')}
-          </AppText>
+          <View style={styles.content}>
+            <Trash size={22} color={colors.onDark} />
+            <AppText
+              variant="captionStrong"
+              color="onDark"
+              numberOfLines={1}
+              adjustsFontSizeToFit>
+              {t('trips.delete')}
+            </AppText>
+          </View>
         </RectButton>
       </Animated.View>
     </View>
@@ -86,7 +88,8 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
   },
-  button: {
+  button: {flex: 1},
+  content: {
     flex: 1,
     width: BUTTON_WIDTH,
     paddingHorizontal: 4,

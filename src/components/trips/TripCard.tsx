@@ -63,24 +63,26 @@ export function TripCard({
         onPress={onOpen}
         underlayColor={colors.accent}
         style={styles.button}>
-        <RouteThumbnail
-          thumbnailPath={trip.thumbnailPath}
-          size={THUMBNAIL_SIZE}
-          isTileMapAllowed={isTileMapAllowed}
-        />
-        <View style={styles.text}>
-          <AppText variant="headline" numberOfLines={2}>
-            {trip.name}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {hasTimes ? `${day} · ${time}` : t('trips.importedOn', {day})}
-          </AppText>
-          <View style={styles.figures}>
-            <TripFigure icon={Route} text={distance} />
-            <TripFigure icon={Timer} text={duration} />
+        <View style={styles.content}>
+          <RouteThumbnail
+            thumbnailPath={trip.thumbnailPath}
+            size={THUMBNAIL_SIZE}
+            isTileMapAllowed={isTileMapAllowed}
+          />
+          <View style={styles.text}>
+            <AppText variant="headline" numberOfLines={2}>
+              {trip.name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {hasTimes ? `${day} · ${time}` : t('trips.importedOn', {day})}
+            </AppText>
+            <View style={styles.figures}>
+              <TripFigure icon={Route} text={distance} />
+              <TripFigure icon={Timer} text={duration} />
+            </View>
           </View>
+          <ChevronRight size={20} color={colors.textMuted} />
         </View>
-        <ChevronRight size={20} color={colors.textMuted} />
       </RectButton>
     </Card>
   );
@@ -88,8 +90,8 @@ export function TripCard({
 
 const styles = StyleSheet.create({
   card: {padding: 0},
-  button: {
-    borderRadius: CARD_RADIUS,
+  button: {borderRadius: CARD_RADIUS},
+  content: {
     padding: ROW_PADDING,
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {TripList} from '../../domain/tripList';
+import {useSyncRefreshControl} from '../../hooks/useSyncRefreshControl';
 import {IconIllustration} from '../common/IconIllustration';
 import {MessageView} from '../common/MessageView';
 import {EmptyTripsIllustration} from './EmptyTripsIllustration';
@@ -24,6 +25,7 @@ export function TripListMessage({
 }: TripListMessageProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const refreshControl = useSyncRefreshControl();
 
   function renderMessage(): ReactElement {
     if (!list) {
@@ -69,6 +71,7 @@ export function TripListMessage({
 
   return (
     <ScrollView
+      refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>

@@ -13,6 +13,7 @@ import {
 } from '../../domain/tripList';
 import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useSettledIndexes} from '../../hooks/useSettledIndexes';
+import {useSyncRefreshControl} from '../../hooks/useSyncRefreshControl';
 import {BUTTON_HEIGHT} from '../../theme/metrics';
 import {MonthHeading} from './MonthHeading';
 import {TripRow} from './TripRow';
@@ -35,6 +36,7 @@ export const TripListView = memo(function TripListView({
   const {settledIndexes, onScroll, onViewableItemsChanged} =
     useSettledIndexes();
   const isScreenVisible = useIsScreenVisible('Trips');
+  const refreshControl = useSyncRefreshControl();
   useScrollToTop(listRef);
 
   function renderItem({
@@ -70,6 +72,7 @@ export const TripListView = memo(function TripListView({
       onScroll={onScroll}
       onScrollBeginDrag={() => setSwipedTripId(null)}
       onViewableItemsChanged={onViewableItemsChanged}
+      refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -26,14 +26,14 @@ export function TripSearchField({
   const {t} = useTranslation();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const inputColors = {
-    color: colors.text,
+  const fieldColors = {
     backgroundColor: colors.surface,
-    outlineColor: isFocused ? colors.accent : colors.border,
+    borderColor: isFocused ? colors.accent : colors.border,
   };
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, fieldColors]}>
+      <Search size={20} color={colors.textMuted} />
       <TextInput
         role="searchbox"
         aria-label={t('trips.search')}
@@ -49,21 +49,16 @@ export function TripSearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, inputColors]}
+        style={[styles.input, {color: colors.text}]}
       />
-      <View style={styles.icon}>
-        <Search size={20} color={colors.textMuted} />
-      </View>
       {text !== '' && (
-        <View style={styles.clearButton}>
-          <IconButton
-            label={t('trips.clearSearch')}
-            icon={CircleX}
-            color="textMuted"
-            fill="surface"
-            onPress={() => onChangeText('')}
-          />
-        </View>
+        <IconButton
+          label={t('trips.clearSearch')}
+          icon={CircleX}
+          color="textMuted"
+          fill="surface"
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );
@@ -73,20 +68,20 @@ const styles = StyleSheet.create({
   field: {
     marginHorizontal: SCREEN_MARGIN,
     marginTop: 12,
-    marginBottom: 8,
-    justifyContent: 'center',
+    marginBottom: 6,
+    paddingLeft: 14,
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
   },
   // No `lineHeight`: iOS draws a single-line input's text too low with one.
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: MIN_TOUCH_SIZE,
-    paddingVertical: 8,
-    borderRadius: CONTROL_RADIUS,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
+    padding: 8,
     fontFamily: FONTS.semiBold,
     fontSize: TEXT_STYLES.body.fontSize,
   },
-  icon: {position: 'absolute', left: 14, pointerEvents: 'none'},
-  clearButton: {position: 'absolute', right: 0},
 });
