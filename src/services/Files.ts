@@ -13,7 +13,10 @@ export interface Files {
   createFile(fileName: string): Promise<string>;
   /** Encodes `text` as UTF-8. */
   appendText(path: string, text: string): Promise<void>;
-  /** Resolves when the share sheet closes: with false when the user dismissed it. */
+  /**
+   * Resolves with false when the user dismisses the share sheet. Never settles when the sheet
+   * closes with a canceled activity, which React Native does not report.
+   */
   shareFile(path: string): Promise<boolean>;
   deleteFile(path: string): Promise<void>;
 }

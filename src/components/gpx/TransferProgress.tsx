@@ -2,10 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {PILL_RADIUS} from '../../theme/metrics';
-import {useColors} from '../../theme/useColors';
 import {AppText} from '../common/AppText';
 import {IconBadge} from '../common/IconBadge';
+import {ProgressBar} from '../common/ProgressBar';
 
 interface TransferProgressProps {
   fileName: string;
@@ -17,7 +16,6 @@ export function TransferProgress({
   percent,
 }: TransferProgressProps): ReactElement {
   const {t} = useTranslation();
-  const colors = useColors();
   return (
     <View
       accessible
@@ -39,14 +37,7 @@ export function TransferProgress({
           {t('gpx.percent', {percent})}
         </AppText>
       </View>
-      <View style={[styles.track, {backgroundColor: colors.border}]}>
-        <View
-          style={[
-            styles.fill,
-            {width: `${percent}%`, backgroundColor: colors.accent},
-          ]}
-        />
-      </View>
+      <ProgressBar percent={percent} />
     </View>
   );
 }
@@ -55,6 +46,4 @@ const styles = StyleSheet.create({
   progress: {gap: 12, paddingBottom: 12},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
   fileName: {flex: 1},
-  track: {height: 8, borderRadius: PILL_RADIUS, overflow: 'hidden'},
-  fill: {flex: 1, borderRadius: PILL_RADIUS},
 });

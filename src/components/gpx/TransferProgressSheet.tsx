@@ -15,7 +15,7 @@ export function TransferProgressSheet(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const transfer = useAppSelector(selectRunningTransfer);
-  const isInProgress = transfer !== null && transfer.status !== 'sharing';
+  const isInProgress = transfer !== null;
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {

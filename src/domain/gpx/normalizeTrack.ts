@@ -1,8 +1,7 @@
-import {MIN_MOVING_SPEED_MPS} from '../recording/fix';
-import {MAX_ACCURACY_M} from '../recording/trackFilter';
 import type {Segment} from '../trip';
 import {findSpeedLimitMps} from './findSpeedLimitMps';
 import type {GpxPoint, GpxTrack} from './gpxTrack';
+import {relaxAccuracies, removeWrongSpeeds} from './repairSensorFields';
 import {repairTimes} from './repairTimes';
 
 /** Input for the recorder's filter: either every point has a time, in order, or none has. */
@@ -34,25 +33,6 @@ function findExportedSegments({header, segments}: GpxTrack): Segment[] | null {
   return pointCount === header.exportedPointCount ? exportedSegments : null;
 }
 
-function removeSpeeds(points: GpxPoint[]): void {
-  for (const point of points) {
-    point.speedMps = null;
-  }
-}
-
-/** Neutralizes a field that would otherwise cost the track its moving time or most of its points. */
-function repairSensorFields(points: GpxPoint[]): void {
-  if (!points.some(point => (point.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS)) {
-    removeSpeeds(points);
-  }
-  const inaccuratePoints = points.filter(point => point.hAccM > MAX_ACCURACY_M);
-  if (inaccuratePoints.length >= points.length / 2) {
-    for (const point of inaccuratePoints) {
-      point.hAccM = MAX_ACCURACY_M;
-    }
-  }
-}
-
 /** Changes the points of `track` in place, because a copy would double the memory of an import. */
 export function normalizeTrack(track: GpxTrack): NormalizedTrack {
   const pointsBySegment = track.segments.map(segment => segment.points);
@@ -61,11 +41,11 @@ export function normalizeTrack(track: GpxTrack): NormalizedTrack {
     return {pointsBySegment, maxImpliedSpeedMps: Infinity, exportedSegments};
   }
 
-  const points = pointsBySegment.flat();
-  repairSensorFields(points);
+  relaxAccuracies(pointsBySegment);
   const timedSegments = repairTimes(pointsBySegment);
   const maxImpliedSpeedMps = timedSegments && findSpeedLimitMps(timedSegments);
   if (timedSegments && maxImpliedSpeedMps) {
+    removeWrongSpeeds(timedSegments);
     return {
       pointsBySegment: timedSegments,
       maxImpliedSpeedMps,
@@ -73,8 +53,8 @@ export function normalizeTrack(track: GpxTrack): NormalizedTrack {
     };
   }
 
-  removeSpeeds(points);
-  for (const point of points) {
+  for (const point of pointsBySegment.flat()) {
+    point.speedMps = null;
     point.t = null;
   }
   return {pointsBySegment, maxImpliedSpeedMps: Infinity, exportedSegments};

@@ -4,6 +4,8 @@ import {getSpan, type GpxPoint} from './gpxTrack';
 // A device without the time writes a date before GPS existed, or one from an overflowed counter.
 const MIN_TIME_MS = Date.UTC(1980, 1);
 const MAX_TIME_MS = Date.UTC(2100, 0);
+// Each backward step starts a segment, and so costs the distance of that step.
+const MAX_BACKWARD_STEP_FRACTION = 0.05;
 
 type TimedPoint = GpxPoint & {t: number};
 
@@ -45,8 +47,7 @@ function splitAtBackwardTimes(points: GpxPoint[]): Run[] {
     }
     run.points.push(point);
   }
-  const minPointCount = runs.length > 1 ? 2 : 1;
-  return runs.filter(({points: {length}}) => length >= minPointCount);
+  return runs;
 }
 
 /** Interpolates by distance between anchors, and extrapolates at `meanPaceMsPerM` outside them. */
@@ -86,24 +87,28 @@ function removeOverlaps(runs: Run[]): void {
 
 /**
  * Returns the segments in chronological order with a time on every point, which it sets in place.
- * Returns null when usable times cover less than half of the points or of the distance.
+ * Returns null when the times often run backward, or cover under half of the points or distance.
  */
 export function repairTimes(segments: GpxPoint[][]): GpxPoint[][] | null {
-  const runs = sort(
+  const allRuns = sort(
     segments.map(points =>
       points.filter((_point, index) => !hasWrongTime(points, index)),
     ),
     points => points.find(hasTime)?.t ?? Infinity,
   ).flatMap(splitAtBackwardTimes);
+  const runs = allRuns.filter(run => run.points.length > 1);
 
   const timedDurationMs = sum(runs, run => getSpan(run.anchors, 't'));
   const timedLengthM = sum(runs, run => getSpan(run.anchors, 'pathLengthM'));
   const lengthM = sum(runs, run => getSpan(run.points, 'pathLengthM'));
+  const pointCount = sum(segments, points => points.length);
+  const backwardStepCount = allRuns.length - segments.length;
   const keptPointCount = sum(runs, run => run.points.length);
   if (
     timedDurationMs === 0 ||
     timedLengthM < lengthM / 2 ||
-    keptPointCount < sum(segments, points => points.length) / 2
+    keptPointCount < pointCount / 2 ||
+    backwardStepCount > Math.ceil(pointCount * MAX_BACKWARD_STEP_FRACTION)
   ) {
     return null;
   }

@@ -15,7 +15,7 @@ export interface ImportReport {
 }
 
 interface RunningTransfer {
-  status: 'importing' | 'exporting' | 'sharing';
+  status: 'importing' | 'exporting';
   fileName: string;
   percent: number;
   isCancelRequested: boolean;
@@ -29,7 +29,7 @@ type GpxTransfer =
 const IDLE = {status: 'idle'} as GpxTransfer;
 
 function isRunning(transfer: GpxTransfer): transfer is RunningTransfer {
-  return 'percent' in transfer;
+  return transfer.status === 'importing' || transfer.status === 'exporting';
 }
 
 /** Carries the paths of private copies, which are imported once no other transfer is running. */
@@ -58,7 +58,8 @@ export const gpxTransferSlice = createSlice({
     importFinished(_state, action: PayloadAction<ImportReport>) {
       return {status: 'imported' as const, report: action.payload};
     },
-    exportFailed: () => ({status: 'exportFailed' as const}),
+    exportFailed: state =>
+      isRunning(state) ? state : {status: 'exportFailed' as const},
     transferEnded: () => IDLE,
     transferResultDismissed: state => (isRunning(state) ? state : IDLE),
   },

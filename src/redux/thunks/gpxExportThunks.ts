@@ -51,14 +51,19 @@ function writeFile(path: string, {fileName, trips}: ExportFile): AppThunk {
   };
 }
 
-/** Resolves with false when the user dismisses the share sheet. */
+/** Resolves with false unless the user shared the file. */
 function writeAndShareFile(file: ExportFile): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, {files}) => {
-    dispatch(transferStarted('exporting'));
+  return async (dispatch, getState, {files}) => {
     const path = await files.createFile(file.fileName);
     try {
-      await dispatch(writeFile(path, file));
-      dispatch(transferStarted('sharing'));
+      if (selectRunningTransfer(getState())) {
+        return false;
+      }
+      dispatch(transferStarted('exporting'));
+      // The transfer ends before `shareFile`, which may never settle.
+      await dispatch(writeFile(path, file)).finally(() =>
+        dispatch(transferEnded()),
+      );
       return await files.shareFile(path);
     } finally {
       await dispatch(deleteTemporaryFile(path));
@@ -67,11 +72,7 @@ function writeAndShareFile(file: ExportFile): AppThunk<Promise<boolean>> {
 }
 
 function runExport(planFiles: () => Promise<ExportFile[]>): AppThunk {
-  return async (dispatch, getState, {logError}) => {
-    if (selectRunningTransfer(getState())) {
-      return;
-    }
-    dispatch(transferStarted('exporting'));
+  return async (dispatch, _getState, {logError}) => {
     try {
       const exportFiles = await planFiles();
       if (exportFiles.length === 0) {
@@ -86,10 +87,8 @@ function runExport(planFiles: () => Promise<ExportFile[]>): AppThunk {
       if (!(error instanceof TransferCanceledError)) {
         logError('exporting trips failed', error);
         dispatch(exportFailed());
-        return;
       }
     }
-    dispatch(transferEnded());
   };
 }
 
