@@ -12,6 +12,8 @@ import {StartReading} from './StartReading';
 
 /** From this screen height, the empty row of readings keeps its space, so that a tap does not move the dial. */
 const MIN_TALL_SCREEN_HEIGHT = 800;
+/** Keeps a reading in position while its text changes. */
+const MIN_READING_WIDTH = 136;
 
 /** The dial, with the readings of Bearing lock and Back to start below it. */
 export function CompassInstrument({
@@ -38,7 +40,7 @@ export function CompassInstrument({
       />
       <View style={[styles.readings, isScreenTall && styles.reserved]}>
         {lockBearingDeg !== null && (
-          <View style={styles.reading}>
+          <View style={styles.lock}>
             <LockReading
               headingStore={headingStore}
               lockBearingDeg={lockBearingDeg}
@@ -46,7 +48,7 @@ export function CompassInstrument({
           </View>
         )}
         {startPosition && (
-          <View style={styles.reading}>
+          <View style={styles.start}>
             <StartReading headingStore={headingStore} />
           </View>
         )}
@@ -61,8 +63,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignItems: 'flex-end',
     gap: 16,
+    paddingTop: 4,
   },
   reserved: {minHeight: 44},
-  // The minimum width keeps a reading in position while its text changes.
-  reading: {minWidth: 136, flexShrink: 1, paddingTop: 4},
+  lock: {minWidth: MIN_READING_WIDTH, maxWidth: '54%'},
+  start: {minWidth: MIN_READING_WIDTH, flexShrink: 1},
 });
