@@ -7,7 +7,17 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p
+        style="
+          margin-top: 40vh;
+          color: #77879a;
+          font-family: sans-serif;
+          text-align: center;
+        ">
+        Loading Rhumb. The first start can take a minute.
+      </p>
+    </div>
     <script type="module" src="./index.tsx"></script>
   </body>
 </html>

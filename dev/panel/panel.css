@@ -12,6 +12,7 @@ body {
   padding-left: clamp(16px, 2.5vw, 48px);
   background: var(--gridBackground);
   color: var(--text);
+  color-scheme: light dark;
   font:
     13px/18px NunitoSans-SemiBold,
     sans-serif;
@@ -37,7 +38,7 @@ body {
   flex: 1;
   box-sizing: border-box;
   max-width: 1040px;
-  max-height: 100%;
+  height: 100%;
   padding: 14px 20px 4px 0;
   overflow-y: auto;
 }
@@ -69,7 +70,8 @@ body {
 }
 
 .panel-columns {
-  columns: 270px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(270px, 100%), 1fr));
   column-gap: 10px;
 }
 

@@ -1,7 +1,7 @@
 import type {Root} from 'react-dom/client';
-import {TextInput} from 'react-native';
 import {createSimulator} from '../simulator/createSimulator';
 import {runClock} from '../simulator/playback/runClock';
+import {adaptReactNativeWeb} from './adaptReactNativeWeb';
 import {PhoneScreen} from './PhoneScreen';
 import {SystemScreen} from './SystemScreen';
 import './phone.css';
@@ -19,17 +19,13 @@ function waitForStorageTakeover(): Promise<unknown> {
 
 /** Renders the app on the simulator's fake services. */
 export async function mountPhone(root: Root): Promise<void> {
-  // BottomSheetTextInput calls this on blur, and react-native-web has only its predecessor.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: TextInput.State.currentlyFocusedField,
-  });
-
   const storageTakeover = waitForStorageTakeover();
   // On the phone the fonts are available before the first layout.
   const [simulator] = await Promise.all([
     createSimulator(),
     ...[...document.fonts].map(font => font.load()),
   ]);
+  adaptReactNativeWeb(simulator);
   window.simulator = simulator;
   window.frameElement?.dispatchEvent(new Event('simulatorready'));
   root.render(<PhoneScreen simulator={simulator} />);

@@ -1,5 +1,6 @@
 body {
   margin: 0;
+  background: #141925;
 }
 
 #app {
@@ -8,6 +9,10 @@ body {
   display: flex;
   overflow: clip;
   user-select: none;
+}
+
+#app[inert] {
+  opacity: 0;
 }
 
 #app * {

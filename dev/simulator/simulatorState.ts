@@ -23,9 +23,10 @@ export interface SimulatorState {
   sensors: SensorAvailability;
   isOnline: boolean;
   storageFault: StorageFault;
-  /** A BCP 47 tag with a region. */
+  /** BCP 47. A tag without a region implies the language's most likely one. */
   languageTag: string;
   uses24HourClock: boolean;
+  colorScheme: 'browser' | 'light' | 'dark';
   /** `server` is the real client; the others are modes of the fake. */
   addressSource: 'server' | 'fixed' | 'delayed' | 'error';
 }
@@ -52,6 +53,7 @@ function createInitialState(): SimulatorState {
     storageFault: 'none',
     languageTag: 'en-CH',
     uses24HourClock: true,
+    colorScheme: 'browser',
     addressSource: 'server',
   };
 }

@@ -61,6 +61,12 @@ export function DeviceSection({
         options={LANGUAGE_LABELS}
         onChange={languageTag => setState({languageTag})}
       />
+      <PanelSelect
+        label="Appearance"
+        value={state.colorScheme}
+        options={{browser: 'As the browser', light: 'Light', dark: 'Dark'}}
+        onChange={colorScheme => setState({colorScheme})}
+      />
       <PanelToggle
         label="24-hour time"
         isChecked={state.uses24HourClock}
