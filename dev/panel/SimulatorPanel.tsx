@@ -8,6 +8,7 @@ import {OutputSection} from './sections/OutputSection';
 import {PermissionsSection} from './sections/PermissionsSection';
 import {PlaybackSection} from './sections/PlaybackSection';
 import {SensorsSection} from './sections/SensorsSection';
+import {SyncSection} from './sections/SyncSection';
 
 const REFRESH_INTERVAL_MS = 250;
 
@@ -33,6 +34,7 @@ export function SimulatorPanel({
         <PermissionsSection simulator={simulator} />
         <SensorsSection simulator={simulator} />
         <DeviceSection simulator={simulator} />
+        <SyncSection simulator={simulator} />
         <OutputSection simulator={simulator} />
         <LiveActivitySection simulator={simulator} />
       </div>

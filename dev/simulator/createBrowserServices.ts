@@ -8,10 +8,17 @@ import {
 } from '../fakes/createFakeServices';
 import type {FakeSqlDriver} from '../fakes/createSqlJsDriver';
 import {SvgGradient} from '../fakes/SvgGradient';
+import {
+  createBrowserSyncStore,
+  type BrowserSyncStore,
+} from './cloud/createBrowserSyncStore';
 import type {StateStore} from './createStateStore';
 import {createPersistentSqlDriver} from './storage/createPersistentSqlDriver';
 
-export type BrowserServices = FakeServices & {sql: FakeSqlDriver};
+export type BrowserServices = FakeServices & {
+  sql: FakeSqlDriver;
+  syncStore: BrowserSyncStore;
+};
 
 /** Creates the fakes, with browser storage. Their changes of time and permission reach `store`. */
 export async function createBrowserServices(
@@ -51,6 +58,7 @@ export async function createBrowserServices(
   return {
     ...services,
     sql,
+    syncStore: await createBrowserSyncStore(services.syncStore),
     addressClient: {
       ...services.addressClient,
       fetchAddress(coordinates) {
