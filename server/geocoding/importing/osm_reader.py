@@ -11,6 +11,7 @@ from osmium.filter import EntityFilter, KeyFilter, TagFilter
 from osmium.geom import WKBFactory
 
 from geocoding.formatting import COUNTRY_NAMES, Address
+from geocoding.importing.errors import ExtractImportError
 from geocoding.polygons import Coordinate
 from geocoding.projection import MAX_LATITUDE
 
@@ -55,7 +56,10 @@ def read_boundaries(path: Path) -> Iterator[Boundary]:
 
 
 def read_streets(path: Path) -> Iterator[OsmFeature]:
-    """Yield the sections of every named street."""
+    """Yield the sections of every named street.
+
+    Raises ExtractImportError if the file has named streets and none has a geometry.
+    """
     entities = (
         FileProcessor(path)
         .with_locations()
@@ -63,11 +67,20 @@ def read_streets(path: Path) -> Iterator[OsmFeature]:
         .with_filter(KeyFilter("highway"))
         .with_filter(KeyFilter("name"))
     )
+    street_count = section_count = 0
     for entity in entities:
         name = get_tag(entity, "name")
         if name and get_tag(entity, "highway") not in NON_STREET_HIGHWAYS:
             address = parse_address(entity)._replace(house_number="", street=name)
-            yield from (OsmFeature(vertices, address) for vertices in get_shapes(entity))
+            sections = get_shapes(entity)
+            street_count += 1
+            section_count += len(sections)
+            yield from (OsmFeature(vertices, address) for vertices in sections)
+    # osmium locates only the nodes that precede their ways and have positive ids.
+    if street_count > 0 and section_count == 0:
+        raise ExtractImportError(
+            "its streets have no node locations; run `osmium sort` and `osmium renumber` on it"
+        )
 
 
 def read_addresses(path: Path) -> Iterator[OsmFeature]:

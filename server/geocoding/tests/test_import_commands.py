@@ -84,6 +84,15 @@ def test_a_bad_file_gets_a_one_line_error_and_changes_nothing(tmp_path, file_nam
     assert get_streets() == ["Städtle"]
 
 
+def test_a_file_with_ways_before_nodes_is_refused(tmp_path):
+    osm_file = OsmFile()
+    osm_file.add_street("Städtle", build_line())
+    osm_file.nodes, osm_file.ways = osm_file.ways, osm_file.nodes
+
+    with pytest.raises(CommandError, match="osmium sort"):
+        call_command("import_osm", osm_file.write(tmp_path / "unsorted.osm"))
+
+
 def test_a_missing_file_gets_a_one_line_error(tmp_path):
     with pytest.raises(CommandError, match=ONE_LINE_ERROR_PATTERN):
         call_command("import_osm", tmp_path / "missing.osm")
