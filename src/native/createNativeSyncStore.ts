@@ -3,15 +3,18 @@ import {NitroModules} from 'react-native-nitro-modules';
 import type {CloudDatabase} from '../../modules/rhumb-native/specs/CloudDatabase.nitro';
 import type {AssetFiles, SyncStore} from '../services/SyncStore';
 import {convertCloudKitError} from './convertCloudKitError';
-import {nativeFiles} from './nativeFiles';
+import {createNativeFiles} from './createNativeFiles';
 
-const assetFiles: AssetFiles = {
-  createFile: () => nativeFiles.createFile('points.jsonl'),
-  appendText: nativeFiles.appendText,
-  readText: async (path, offset, length) =>
-    utf8toStringLoose(await nativeFiles.readBytes(path, offset, length)),
-  deleteFile: nativeFiles.deleteFile,
-};
+function createAssetFiles(): AssetFiles {
+  const files = createNativeFiles();
+  return {
+    createFile: () => files.createFile('points.jsonl'),
+    appendText: files.appendText,
+    readText: async (path, offset, length) =>
+      utf8toStringLoose(await files.readBytes(path, offset, length)),
+    deleteFile: files.deleteFile,
+  };
+}
 
 function throwSyncError(error: unknown): never {
   throw convertCloudKitError(error);
@@ -21,7 +24,7 @@ export function createNativeSyncStore(): SyncStore {
   const database =
     NitroModules.createHybridObject<CloudDatabase>('CloudDatabase');
   return {
-    assetFiles,
+    assetFiles: createAssetFiles(),
     isSupported: () => database.isSupported(),
     isSignedOut: () => database.isSignedOut(),
     getAccountId: () => database.getAccountId().catch(throwSyncError),
