@@ -1,5 +1,5 @@
 import type {TrackPoint} from '../domain/trip';
-import type {SqlDriver, SqlStatement} from '../services/SqlDriver';
+import type {SqlDriver, SqlStatement, SqlValue} from '../services/SqlDriver';
 
 /** Small enough that processing one page does not delay the interface. */
 export const POINT_PAGE_SIZE = 500;
@@ -10,10 +10,9 @@ const POINT_PLACEHOLDERS = '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)';
 
 /** Stores 1 to `POINT_PAGE_SIZE` points. A point replaces an earlier one with the same `sequence`. */
 export function buildPointsInsert(points: TrackPoint[]): SqlStatement {
-  const placeholders = points.map(() => POINT_PLACEHOLDERS).join(', ');
-  return {
-    query: `INSERT OR REPLACE INTO track_points (${POINT_COLUMNS}) VALUES ${placeholders}`,
-    params: points.flatMap(point => [
+  const params: SqlValue[] = [];
+  for (const point of points) {
+    params.push(
       point.tripId,
       point.sequence,
       point.id,
@@ -27,7 +26,12 @@ export function buildPointsInsert(points: TrackPoint[]): SqlStatement {
       point.altGpsM,
       point.altFusedM,
       point.pressureHPa,
-    ]),
+    );
+  }
+  const placeholders = points.map(() => POINT_PLACEHOLDERS).join(', ');
+  return {
+    query: `INSERT OR REPLACE INTO track_points (${POINT_COLUMNS}) VALUES ${placeholders}`,
+    params,
   };
 }
 

@@ -62,8 +62,17 @@ function acceptMeasurement(
   filter: TrackFilter,
   measurement: Measurement,
 ): FilterResult {
+  // A spread followed by new keys would give every point a slow object layout.
   const point = {
-    ...measurement,
+    t: measurement.t,
+    lat: measurement.lat,
+    lon: measurement.lon,
+    hAccM: measurement.hAccM,
+    speedMps: measurement.speedMps,
+    courseDeg: measurement.courseDeg,
+    altGpsM: measurement.altGpsM,
+    altFusedM: measurement.altFusedM,
+    pressureHPa: measurement.pressureHPa,
     sequence: filter.pointCount,
     segment: filter.segmentIndex,
   };
