@@ -16,7 +16,7 @@ interface CourseToStart {
   trueBearingDeg: number | null;
 }
 
-export function selectCurrentFix(state: RootState): Fix | null {
+function selectCurrentFix(state: RootState): Fix | null {
   return selectGpsStatus(state) === 'noFix' ? null : selectLastFix(state);
 }
 
