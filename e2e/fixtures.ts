@@ -43,7 +43,6 @@ export const test = base.extend<Fixtures>({
 /** Also runs the Django server, which needs PostgreSQL. It has one port, so only one test may use it. */
 export const testWithServer = test.extend<{addressServer: void}>({
   addressServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     ({}, provide) => runAddressServer(provide),
     {auto: true, timeout: 2 * SERVER_START_TIMEOUT_MS},
   ],

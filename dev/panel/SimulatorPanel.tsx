@@ -29,14 +29,20 @@ export function SimulatorPanel({
     <div onChange={refreshPanel} onClick={refreshPanel}>
       <PlaybackSection simulator={simulator} />
       <div className="panel-columns">
-        <AppSection simulator={simulator} />
-        <LocationSection simulator={simulator} />
-        <PermissionsSection simulator={simulator} />
-        <SensorsSection simulator={simulator} />
-        <DeviceSection simulator={simulator} />
-        <SyncSection simulator={simulator} />
-        <OutputSection simulator={simulator} />
-        <LiveActivitySection simulator={simulator} />
+        <div>
+          <AppSection simulator={simulator} />
+          <LocationSection simulator={simulator} />
+          <SensorsSection simulator={simulator} />
+        </div>
+        <div>
+          <PermissionsSection simulator={simulator} />
+          <DeviceSection simulator={simulator} />
+          <SyncSection simulator={simulator} />
+        </div>
+        <div>
+          <OutputSection simulator={simulator} />
+          <LiveActivitySection simulator={simulator} />
+        </div>
       </div>
     </div>
   );

@@ -3,7 +3,6 @@
   padding: 11px 14px 12px;
   border-radius: 14px;
   background: var(--surface);
-  break-inside: avoid;
 }
 
 .panel-section h2 {
