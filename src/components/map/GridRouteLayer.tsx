@@ -96,12 +96,12 @@ export function GridRouteLayer({
               />
             ))}
           </Svg>
-          <GridMarker kind="start" sampleIndex={0} {...markerProps} />
           <GridMarker
             kind="end"
             sampleIndex={route.xs.length - 1}
             {...markerProps}
           />
+          <GridMarker kind="start" sampleIndex={0} {...markerProps} />
           <GridMarker
             kind="cursor"
             sampleIndex={sampleIndex}

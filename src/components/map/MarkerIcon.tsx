@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../theme/colors';
+import {PILL_RADIUS} from '../../theme/metrics';
 import {useColors} from '../../theme/useColors';
 
-export const MARKER_SIZE = 38;
+export const MARKER_SIZE = 44;
 
 export type MarkerKind = 'start' | 'end' | 'cursor';
 
@@ -13,22 +14,27 @@ const MARKER_COLORS: Record<MarkerKind, ColorName> = {
   cursor: 'accent',
 };
 
-/** The end is a square that fits inside the start's disc, so both show on a round trip. */
+/**
+ * The end has a flag, which stays visible when the start covers its disc. Icons are plain views,
+ * which are complete when the tile map takes its one snapshot of them.
+ */
 export function MarkerIcon({kind}: {kind: MarkerKind}): ReactElement {
   const colors = useColors();
-  const backgroundColor = colors[MARKER_COLORS[kind]];
+  const fillStyle = {backgroundColor: colors[MARKER_COLORS[kind]]};
   return (
     <View
       testID={`${kind}-marker`}
       collapsable={false}
       style={styles.container}>
-      {kind === 'cursor' && <View style={[styles.halo, {backgroundColor}]} />}
-      <View
-        style={[
-          kind === 'end' ? styles.square : styles.disc,
-          {backgroundColor, borderColor: colors.surface},
-        ]}
-      />
+      {kind === 'cursor' && <View style={[styles.halo, fillStyle]} />}
+      <View style={[styles.ring, {backgroundColor: colors.surface}]}>
+        <View style={[styles.disc, fillStyle]} />
+      </View>
+      {kind === 'end' && (
+        <View style={[styles.pole, fillStyle]}>
+          <View style={[styles.flag, fillStyle]} />
+        </View>
+      )}
     </View>
   );
 }
@@ -41,10 +47,18 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   halo: {
-    ...StyleSheet.absoluteFill,
-    borderRadius: MARKER_SIZE / 2,
-    opacity: 0.25,
+    position: 'absolute',
+    inset: 4,
+    borderRadius: PILL_RADIUS,
+    opacity: 0.28,
   },
-  disc: {width: 22, height: 22, borderRadius: 11, borderWidth: 3},
-  square: {width: 14, height: 14, borderRadius: 4, borderWidth: 2},
+  ring: {padding: 3, borderRadius: PILL_RADIUS},
+  disc: {width: 12, height: 12, borderRadius: PILL_RADIUS},
+  pole: {position: 'absolute', top: 2, width: 2, height: MARKER_SIZE / 2},
+  flag: {
+    width: 12,
+    height: 8,
+    borderTopRightRadius: 2,
+    borderBottomRightRadius: 2,
+  },
 });

@@ -114,8 +114,8 @@ export function TileRouteLayer({
       isInteractive
       polylines={polylines}
       markers={[
-        buildMarker('start', 0),
         buildMarker('end', route.xs.length - 1),
+        buildMarker('start', 0),
       ]}
       cursorMarker={
         firstCursorIndex === null

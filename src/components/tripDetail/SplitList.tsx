@@ -42,7 +42,7 @@ export function SplitList({trip, splitsByUnit}: SplitListProps): ReactElement {
           ? distance.value
           : formatNumber((index + 1) * splitLength, 0),
       speed: formatSpeed(speedMps).text,
-      duration: formatDuration(Math.round(split.movingTimeS)).text,
+      duration: formatDuration(Math.round(split.durationS)).text,
     };
   });
   const fastestSpeedMps = max(rows, row => row.speedMps) || 1;

@@ -1,5 +1,8 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import {useMemo, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   clamp,
@@ -44,6 +47,7 @@ export function StatisticsSheet({
   const {bottom: bottomInset} = useSafeAreaInsets();
   const [summarySize, onSummaryLayout] = useLayoutSize();
   const [mainSectionSize, onMainSectionLayout] = useLayoutSize();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const animatedIndex = useSharedValue(1);
 
   const snapPoints = useMemo(() => {
@@ -68,6 +72,13 @@ export function StatisticsSheet({
     opacity: clamp(4 * (animatedIndex.value - 1), 0, 1),
   }));
 
+  /** The handle can lower a sheet whose content is scrolled. */
+  function resetScrollPosition(index: number): void {
+    if (index < snapPoints.length - 1) {
+      scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    }
+  }
+
   return (
     <BottomSheet
       index={1}
@@ -79,9 +90,10 @@ export function StatisticsSheet({
       failOffsetX={DRAG_THRESHOLD}
       animatedIndex={animatedIndex}
       animatedPosition={animatedTop}
+      onChange={resetScrollPosition}
       handleComponent={SheetHandle}
       backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView ref={scrollViewRef}>
         <View style={[styles.content, {paddingBottom: bottomInset}]}>
           <View onLayout={onSummaryLayout} style={styles.summary}>
             {summary}

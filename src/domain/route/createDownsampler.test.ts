@@ -185,11 +185,11 @@ describe('for any track', () => {
     });
   });
 
-  test('the splits add up to the distance and the moving time', () => {
-    assertForAnyTrack(({splits, statistics}) => {
-      expect(statistics).toMatchObject({
+  test('the splits add up to the distance and the recorded time', () => {
+    assertForAnyTrack(({samples, splits}) => {
+      expect(samples.at(-1)).toMatchObject({
         distanceM: expect.closeTo(sum(splits.mi, split => split.lengthM)),
-        movingTimeS: expect.closeTo(sum(splits.km, split => split.movingTimeS)),
+        timeS: expect.closeTo(sum(splits.km, split => split.durationS)),
       });
     });
   });

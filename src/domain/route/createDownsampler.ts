@@ -76,18 +76,14 @@ export function createDownsampler(trip: TripTotals): Downsampler {
   }
 
   const spikeFilter = createSpikeFilter(trip.maxSpeedMps ?? 0, sample => {
+    kilometerSplits.addSample(sample);
+    mileSplits.addSample(sample);
     bucket.push(sample);
     if (bucket.length === bucketSize) {
       flushBucket();
     }
   });
-  const sampler = createTrackSampler({
-    onSample: spikeFilter.addSample,
-    onTotals(totals) {
-      kilometerSplits.addTotals(totals);
-      mileSplits.addTotals(totals);
-    },
-  });
+  const sampler = createTrackSampler(spikeFilter.addSample);
 
   return {
     addPoint: sampler.addPoint,

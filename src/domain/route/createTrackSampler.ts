@@ -8,7 +8,6 @@ import {getIntervalS, getWindowSpeedMps} from '../recording/distanceWindow';
 import {applyStandstillThreshold} from '../recording/fix';
 import type {IndexedPoint} from '../trip';
 import type {TrackSample} from './downsampledTrack';
-import type {Totals} from './splits';
 
 /** A distance window that stays open for more points than this is a standstill. */
 const MAX_PENDING_POINT_COUNT = 256;
@@ -20,12 +19,6 @@ interface PendingPoint {
   windowPathLengthM: number;
 }
 
-interface TrackSamplerOutputs {
-  onSample(sample: TrackSample): void;
-  /** Called whenever a distance window closes. */
-  onTotals(totals: Totals): void;
-}
-
 interface TrackSampler {
   addPoint(point: IndexedPoint): void;
   /** Emits the pending samples. `addPoint` calls it between segments; call it after the last point. */
@@ -33,10 +26,9 @@ interface TrackSampler {
 }
 
 /** Turns each point into a sample through the recorder's accumulator, so that samples agree with the trip's statistics. */
-export function createTrackSampler({
-  onSample,
-  onTotals,
-}: TrackSamplerOutputs): TrackSampler {
+export function createTrackSampler(
+  onSample: (sample: TrackSample) => void,
+): TrackSampler {
   let accumulator = EMPTY_ACCUMULATOR;
   let pendingPoints: PendingPoint[] = [];
   let windowStartDistanceM = 0;
@@ -75,8 +67,8 @@ export function createTrackSampler({
   }
 
   /** Spreads the window's length over its points, in proportion to the path between them. */
-  function emitWindow(totals: Totals, windowSpeedMps: number): void {
-    const lengthM = totals.distanceM - windowStartDistanceM;
+  function emitWindow(endDistanceM: number, windowSpeedMps: number): void {
+    const lengthM = endDistanceM - windowStartDistanceM;
     const pathLengthM = pendingPoints.at(-1)?.windowPathLengthM ?? 0;
     for (const pendingPoint of pendingPoints) {
       const fraction =
@@ -85,17 +77,13 @@ export function createTrackSampler({
       emitSample(pendingPoint, distanceM, windowSpeedMps);
     }
     pendingPoints = [];
-    windowStartDistanceM = totals.distanceM;
-    onTotals(totals);
+    windowStartDistanceM = endDistanceM;
   }
 
   function endSegment(): void {
     if (accumulator.window) {
-      const {distanceM, movingTimeS} = getStatistics(accumulator, elapsedTimeS);
-      emitWindow(
-        {distanceM, movingTimeS: movingTimeS ?? 0},
-        getWindowSpeedMps(accumulator.window),
-      );
+      const {distanceM} = getStatistics(accumulator, elapsedTimeS);
+      emitWindow(distanceM, getWindowSpeedMps(accumulator.window));
     }
   }
 
@@ -116,7 +104,10 @@ export function createTrackSampler({
       windowPathLengthM: window.pathLengthM + getDistanceM(lastPoint, point),
     });
     if (accumulator.window?.firstPoint === point) {
-      emitWindow(accumulator, accumulator.windowSpeeds.newerSample ?? 0);
+      emitWindow(
+        accumulator.distanceM,
+        accumulator.windowSpeeds.newerSample ?? 0,
+      );
     } else if (pendingPoints.length === 2 * MAX_PENDING_POINT_COUNT) {
       pendingPoints
         .splice(0, MAX_PENDING_POINT_COUNT)

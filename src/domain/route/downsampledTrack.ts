@@ -19,7 +19,11 @@ export interface Split {
   /** From the start of the trip. */
   endDistanceM: number;
   lengthM: number;
-  movingTimeS: number;
+  /**
+   * Recorded time, with stops and without pauses. Moving time would make a steep climb, walked
+   * below the standstill threshold, the fastest split of a hike.
+   */
+  durationS: number;
 }
 
 /** All that Trip detail draws. Its size does not depend on the trip's point count. */

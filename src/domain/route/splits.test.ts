@@ -13,26 +13,32 @@ test('times each kilometer and the remainder', () => {
   const splits = getSplits(repeatSpeed(10, 101), repeatSpeed(8, 175));
 
   expect(splits.km).toMatchObject([
-    {endDistanceM: 1000, movingTimeS: expect.closeTo(100)},
-    {endDistanceM: 2000, movingTimeS: expect.closeTo(125)},
-    {lengthM: expect.closeTo(400), movingTimeS: expect.closeTo(50)},
+    {endDistanceM: 1000, durationS: expect.closeTo(100)},
+    {endDistanceM: 2000, durationS: expect.closeTo(125)},
+    {lengthM: expect.closeTo(400), durationS: expect.closeTo(50)},
   ]);
 });
 
 test('interpolates a mile that ends between two points', () => {
   const splits = getSplits(repeatSpeed(10, 201));
 
-  expect(splits.mi[0]?.movingTimeS).toBeCloseTo(160.9344);
+  expect(splits.mi[0]?.durationS).toBeCloseTo(160.9344);
 });
 
-test('leaves a stop out of the split time', () => {
+test('includes a stop in the split time', () => {
   const splits = getSplits(
     repeatSpeed(10, 51),
     repeatSpeed(0, 300),
     repeatSpeed(10, 100),
   );
 
-  expect(splits.km[0]?.movingTimeS).toBeCloseTo(100);
+  expect(splits.km[0]?.durationS).toBeCloseTo(400);
+});
+
+test('times a climb that is slower than the standstill threshold', () => {
+  const splits = getSplits(repeatSpeed(0.4, 3000));
+
+  expect(splits.km[0]?.durationS).toBeCloseTo(2500);
 });
 
 test('joins a remainder of 10 m to the last whole split', () => {
@@ -47,7 +53,7 @@ test('divides one long interval among the splits that it covers', () => {
 
   const {splits} = downsampleTrack([track]);
 
-  expect(splits.km.map(split => Math.round(split.movingTimeS))).toEqual([
+  expect(splits.km.map(split => Math.round(split.durationS))).toEqual([
     50, 50, 50, 50,
   ]);
 });
@@ -72,8 +78,8 @@ test.each([
   [0, 0],
 ])(
   'with a top speed of 8 m/s, 1 km in %d s has a speed of %d m/s',
-  (movingTimeS, expectedSpeedMps) => {
-    const split = {endDistanceM: 1000, lengthM: 1000, movingTimeS};
+  (durationS, expectedSpeedMps) => {
+    const split = {endDistanceM: 1000, lengthM: 1000, durationS};
 
     expect(getSplitSpeedMps(split, 8)).toBe(expectedSpeedMps);
   },

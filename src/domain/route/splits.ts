@@ -1,5 +1,5 @@
 import {METERS_PER_UNIT, type DistanceUnit} from '../units';
-import type {Split} from './downsampledTrack';
+import type {Split, TrackSample} from './downsampledTrack';
 
 const MAX_SPLIT_COUNT = 50;
 /** In kilometers or miles. */
@@ -8,14 +8,10 @@ const LONGEST_SPLIT_LENGTH = 1000;
 /** A shorter remainder joins the split before it, because its speed would be noise. */
 const MIN_LAST_SPLIT_LENGTH_M = 20;
 
-/** Running totals from the start of the trip. */
-export interface Totals {
-  distanceM: number;
-  movingTimeS: number;
-}
+type Progress = Pick<TrackSample, 'distanceM' | 'timeS'>;
 
 interface SplitCounter {
-  addTotals(totals: Totals): void;
+  addSample(sample: Progress): void;
   getSplits(): Split[];
 }
 
@@ -31,10 +27,10 @@ export function getSplitLength(
   );
 }
 
-/** Like the trip's average, it is 0 without moving time and never above the top speed. */
+/** Like the trip's average, it is never above the top speed. */
 export function getSplitSpeedMps(split: Split, topSpeedMps: number): number {
-  return split.movingTimeS > 0
-    ? Math.min(split.lengthM / split.movingTimeS, topSpeedMps)
+  return split.durationS > 0
+    ? Math.min(split.lengthM / split.durationS, topSpeedMps)
     : 0;
 }
 
@@ -45,23 +41,21 @@ export function createSplitCounter(
   const splitLengthM =
     getSplitLength(tripDistanceM, unit) * METERS_PER_UNIT[unit];
   const lastStartDistanceM = tripDistanceM - MIN_LAST_SPLIT_LENGTH_M;
-  let latest: Totals = {distanceM: 0, movingTimeS: 0};
+  let latest: Progress = {distanceM: 0, timeS: 0};
   const splitStarts = [latest];
 
   return {
-    addTotals(totals) {
+    addSample(sample) {
       let distanceM = splitStarts.length * splitLengthM;
-      while (distanceM <= Math.min(totals.distanceM, lastStartDistanceM)) {
+      while (distanceM <= Math.min(sample.distanceM, lastStartDistanceM)) {
         const fraction =
           (distanceM - latest.distanceM) /
-          (totals.distanceM - latest.distanceM);
-        const movingTimeS =
-          latest.movingTimeS +
-          fraction * (totals.movingTimeS - latest.movingTimeS);
-        splitStarts.push({distanceM, movingTimeS});
+          (sample.distanceM - latest.distanceM);
+        const timeS = latest.timeS + fraction * (sample.timeS - latest.timeS);
+        splitStarts.push({distanceM, timeS});
         distanceM += splitLengthM;
       }
-      latest = totals;
+      latest = sample;
     },
     getSplits: () =>
       splitStarts.map((start, index) => {
@@ -69,7 +63,7 @@ export function createSplitCounter(
         return {
           endDistanceM: end.distanceM,
           lengthM: end.distanceM - start.distanceM,
-          movingTimeS: end.movingTimeS - start.movingTimeS,
+          durationS: end.timeS - start.timeS,
         };
       }),
   };

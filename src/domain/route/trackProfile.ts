@@ -5,6 +5,8 @@ import type {TrackSample} from './downsampledTrack';
 const BIN_COUNT = 110;
 /** A bin shows a stop when the trip stood still for this fraction of the bin's time. */
 const MIN_STOP_TIME_FRACTION = 0.4;
+/** Faster progress at a speed of 0 is a climb below the standstill threshold, not a stop. */
+const MAX_STOP_DRIFT_MPS = 0.1;
 
 /** A quantity over distance, with at least two points. */
 export interface ChartSeries {
@@ -71,7 +73,10 @@ function averageBin(bin: WeightedValue[]): ChartPoint[] {
 
 /** A stop covers no distance, so an average over distance would hide it. */
 function reduceSpeedBin(bin: WeightedValue[]): ChartPoint[] {
-  const stops = bin.filter(item => item.value === 0);
+  const stops = bin.filter(
+    item =>
+      item.value === 0 && item.lengthM <= MAX_STOP_DRIFT_MPS * item.durationS,
+  );
   const stopTimeS = sum(stops, item => item.durationS);
   const longestStop = stops[maxIndex(stops, item => item.durationS)];
   return longestStop &&

@@ -17,7 +17,6 @@ import {
   CHART_HEIGHT,
   PLOT_BOTTOM,
   VALUE_AXIS_WIDTH,
-  type AxisTick,
   type ChartLayout,
 } from './chartLayout';
 
@@ -49,10 +48,8 @@ export function ChartPlot({
       (_x, index) => ys[index] ?? 0,
     ).digits(1)(xs) ?? '';
 
-  function formatTick(value: number, [first, second]: AxisTick[]): string {
-    const step = first && second ? second.value - first.value : 1;
-    const fractionDigits = Math.max(0, Math.ceil(-Math.log10(step)));
-    return formatNumber(value, value === 0 ? 0 : fractionDigits);
+  function formatTick(value: number): string {
+    return formatNumber(value, Number.isInteger(value) ? 0 : 1);
   }
 
   return (
@@ -77,13 +74,13 @@ export function ChartPlot({
             y={position + 4}
             textAnchor="end"
             {...labelProps}>
-            {formatTick(value, valueTicks)}
+            {formatTick(value)}
           </Text>
         </G>
       ))}
       {distanceTicks.map(({value, position}, index) => {
         const isAtEdge = position > width - LABEL_HALF_WIDTH;
-        const label = formatTick(value, distanceTicks);
+        const label = formatTick(value);
         const isLast = index === distanceTicks.length - 1;
         return (
           <Text

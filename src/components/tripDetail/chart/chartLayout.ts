@@ -1,4 +1,4 @@
-import {extent, maxIndex} from 'd3-array';
+import {extent, maxIndex, nice, tickStep} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 import type {ChartSeries} from '../../../domain/route/trackProfile';
 
@@ -8,7 +8,11 @@ export const PLOT_TOP = 12;
 export const PLOT_BOTTOM = 98;
 export const CHART_HEIGHT = 118;
 
-export interface AxisTick {
+// Both are approximate.
+const VALUE_STEP_COUNT = 5;
+const DISTANCE_TICK_COUNT = 4;
+
+interface AxisTick {
   /** In the unit that the axis shows. */
   value: number;
   position: number;
@@ -23,7 +27,7 @@ export interface ChartLayout {
   valueTicks: AxisTick[];
 }
 
-export interface ValueAxis {
+interface ValueAxis {
   /** Converts a value of the series to the unit that the axis shows. */
   factor: number;
   /** Returns the least range that the axis covers for values from `min` to `max`, all in the axis's unit. */
@@ -38,6 +42,16 @@ interface ChartLayoutOptions {
   width: number;
 }
 
+/** Widens the range so that its ends and its middle are round numbers. */
+function roundAxisRange([min, max]: [number, number]): [number, number] {
+  const [bottom, top] = nice(min, max, VALUE_STEP_COUNT);
+  const step = tickStep(bottom, top, VALUE_STEP_COUNT);
+  const hasRoundMiddle =
+    Math.round((top - bottom) / step) % 2 === 0 ||
+    Number.isInteger((bottom + top) / 2);
+  return [bottom, hasRoundMiddle ? top : top + step];
+}
+
 export function buildChartLayout({
   series: {distancesM, values},
   valueAxis: {factor, getRange},
@@ -50,10 +64,8 @@ export function buildChartLayout({
     [0, trackDistanceM / distanceUnitM],
     [VALUE_AXIS_WIDTH, width],
   );
-  const getY = scaleLinear(getRange(min * factor, max * factor), [
-    PLOT_BOTTOM,
-    PLOT_TOP,
-  ]).nice(5);
+  const [bottom, top] = roundAxisRange(getRange(min * factor, max * factor));
+  const getY = scaleLinear([bottom, top], [PLOT_BOTTOM, PLOT_TOP]);
   const xs = distancesM.map(distanceM => getX(distanceM / distanceUnitM));
   const ys = values.map(value => getY(value * factor));
   const peakIndex = maxIndex(values);
@@ -62,7 +74,12 @@ export function buildChartLayout({
     xs,
     ys,
     peak: {x: xs[peakIndex] ?? 0, y: ys[peakIndex] ?? 0},
-    distanceTicks: getX.ticks(4).map(value => ({value, position: getX(value)})),
-    valueTicks: getY.ticks(3).map(value => ({value, position: getY(value)})),
+    distanceTicks: getX
+      .ticks(DISTANCE_TICK_COUNT)
+      .map(value => ({value, position: getX(value)})),
+    valueTicks: [bottom, (bottom + top) / 2, top].map(value => ({
+      value,
+      position: getY(value),
+    })),
   };
 }
