@@ -10,29 +10,42 @@ export async function listAllTrips(sql: SqlDriver): Promise<Trip[]> {
   return rows.map(convertRowToTrip);
 }
 
+async function hasDifferentPoint(
+  sql: SqlDriver,
+  firstTripId: string,
+  secondTripId: string,
+): Promise<boolean> {
+  // Longitudes 180 and -180 are the same meridian.
+  const rows = await sql.executeQuery(
+    `SELECT sequence FROM track_points AS firstPoint
+      JOIN track_points AS secondPoint USING (sequence)
+      WHERE firstPoint.tripId = ? AND secondPoint.tripId = ? AND (
+        firstPoint.t IS NOT secondPoint.t
+        OR abs(firstPoint.lat - secondPoint.lat) > 1e-9
+        OR abs(firstPoint.lon - secondPoint.lon) BETWEEN 1e-9 AND 360 - 1e-9
+      )
+      LIMIT 1`,
+    [firstTripId, secondTripId],
+  );
+  return rows.length > 0;
+}
+
 /**
  * Returns the id of a visible trip with the same times and positions as a staged one. Points are
  * the only identity that survives a rename, sync and export alike.
  */
 export async function findDuplicateTripId(
   sql: SqlDriver,
-  stagedTripId: string,
+  {id, pointCount, distanceM}: Pick<Trip, 'id' | 'pointCount' | 'distanceM'>,
 ): Promise<string | null> {
-  // Longitudes 180 and -180 are the same meridian.
-  const [row] = await sql.executeQuery<{id: string}>(
-    `SELECT existing.id FROM trips AS staged
-      JOIN visible_trips AS existing ON existing.pointCount = staged.pointCount
-        AND existing.distanceM BETWEEN staged.distanceM - 1 AND staged.distanceM + 1
-      WHERE staged.id = ? AND staged.pointCount = (
-        SELECT count(*) FROM track_points AS stagedPoint
-          JOIN track_points AS existingPoint USING (sequence)
-          WHERE stagedPoint.tripId = staged.id AND existingPoint.tripId = existing.id
-            AND stagedPoint.t IS existingPoint.t
-            AND round(stagedPoint.lat - existingPoint.lat, 9) = 0
-            AND round(stagedPoint.lon - existingPoint.lon, 9) IN (0, -360, 360)
-      )
-      LIMIT 1`,
-    [stagedTripId],
+  const candidates = await sql.executeQuery<{id: string}>(
+    'SELECT id FROM visible_trips WHERE pointCount = ? AND distanceM BETWEEN ? AND ?',
+    [pointCount, distanceM - 1, distanceM + 1],
   );
-  return row?.id ?? null;
+  for (const candidate of candidates) {
+    if (!(await hasDifferentPoint(sql, id, candidate.id))) {
+      return candidate.id;
+    }
+  }
+  return null;
 }

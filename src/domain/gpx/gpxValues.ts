@@ -1,3 +1,4 @@
+const UTC_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const DATE_TIME_PATTERN =
   /^\s*(\d{4})-(0[1-9]|1[0-2])-([0-3]\d)[T ]([0-2]\d):([0-5]\d)(?::([0-6]\d(?:\.\d+)?))? ?(?:Z|UTC|([+-])(0\d|1[0-4]):?([0-5]\d)?)?\s*$/i;
 
@@ -19,6 +20,11 @@ function getOffsetMinutes(match: RegExpExecArray): number {
 
 /** Returns epoch milliseconds. GPX defines a time without a zone as UTC, where `Date.parse` assumes local time. */
 export function parseTimeMs(text: string): number | null {
+  // The usual form, which the engine parses faster.
+  if (UTC_TIME_PATTERN.test(text)) {
+    const timeMs = Date.parse(text);
+    return Number.isNaN(timeMs) ? null : timeMs;
+  }
   const match = DATE_TIME_PATTERN.exec(text);
   if (!match) {
     return null;

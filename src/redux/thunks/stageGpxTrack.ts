@@ -63,7 +63,9 @@ export function stageGpxTrack(
       normalizeTrack(track),
       POINT_PAGE_SIZE,
       async page => {
-        const points = page.map(point => ({...point, id: createId(), tripId}));
+        const points = page.map(point =>
+          Object.assign(point, {id: createId(), tripId}),
+        );
         await sql.executeBatch([buildPointsInsert(points)]);
         storedPointCount += page.length;
         reportProgress(storedPointCount / track.pointCount);
@@ -98,7 +100,11 @@ export function stageGpxTrack(
       defaultName: lastSegment
         ? t(`common.tripName.${getTimeOfDay(startTimeMs, utcOffsetMinutes)}`)
         : t('gpx.import.untimedName'),
-      duplicateTripId: await findDuplicateTripId(sql, tripId),
+      duplicateTripId: await findDuplicateTripId(sql, {
+        id: tripId,
+        pointCount,
+        distanceM: statistics.distanceM,
+      }),
     };
   };
 }
