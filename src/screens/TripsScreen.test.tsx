@@ -1,7 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl, View} from 'react-native';
 import {createTestServices, type TestServices} from '../../test/launchTestApp';
 import {actAndWait, pressControl, renderApp} from '../../test/renderApp';
 import {storeTestTrip, storeTestTrips} from '../../test/storeTestTrips';
+import {loadDownsampledTrack} from '../database/loadDownsampledTrack';
 import type {Settings} from '../domain/settings';
 
 let services: TestServices;
@@ -105,4 +107,71 @@ test('loads the list on a retry after a read failed', async () => {
   await pressControl('button', 'Try again');
 
   expect(await screen.findByText('Trip 1')).toBeOnTheScreen();
+});
+
+describe('pull to refresh', () => {
+  function pullList() {
+    return actAndWait(() =>
+      fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'),
+    );
+  }
+
+  test('is absent while sync is off', async () => {
+    await openTripsTab(() => storeTestTrip(services));
+
+    expect(screen.UNSAFE_queryByType(RefreshControl)).toBeNull();
+  });
+
+  test('contacts iCloud while sync is on', async () => {
+    await openTripsTab(() => storeTestTrip(services), {syncEnabled: true});
+    const {requestLog} = services.syncStore;
+    const earlierRequestCount = requestLog.length;
+
+    await pullList();
+
+    expect(requestLog.length).toBeGreaterThan(earlierRequestCount);
+  });
+
+  test('explains a failure', async () => {
+    services.connectivity.setIsOnline(false);
+    await openTripsTab(() => storeTestTrip(services), {syncEnabled: true});
+
+    await pullList();
+
+    expect(screen.getByText(/No connection to iCloud/)).toBeOnTheScreen();
+  });
+});
+
+describe('the tile map of a row', () => {
+  function queryTileMap() {
+    return screen.queryByTestId('tile-map', {includeHiddenElements: true});
+  }
+
+  function waitUntilListRests() {
+    return actAndWait(() => jest.advanceTimersByTime(500));
+  }
+
+  beforeEach(() => {
+    services.TileMap = () => <View testID="tile-map" />;
+    return openTripsTab(async () => {
+      const trip = await storeTestTrip(services);
+      await loadDownsampledTrack(services, trip.id);
+    });
+  });
+
+  test('mounts only once the list is at rest', async () => {
+    expect(queryTileMap()).toBeNull();
+
+    await waitUntilListRests();
+
+    expect(queryTileMap()).not.toBeNull();
+  });
+
+  test('unmounts when another tab opens', async () => {
+    await waitUntilListRests();
+
+    await pressControl('tab', 'Speed');
+
+    expect(queryTileMap()).toBeNull();
+  });
 });
