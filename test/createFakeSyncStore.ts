@@ -12,6 +12,7 @@ import {
 } from './fakeCloud';
 
 export const DEFAULT_ACCOUNT_ID = 'account-a';
+const QUOTA_RETRY_AFTER_MS = 300_000;
 
 export type RequestName = keyof SyncZone | 'getAccountId';
 
@@ -109,7 +110,11 @@ export function createFakeSyncStore(
       sendRequest('saveRecord', accountId => {
         const zone = getZone(cloud, accountId);
         if (upload.assetPath && cloud.isStorageFull) {
-          throw new SyncError('storageFull', 'the quota is exceeded');
+          throw new SyncError(
+            'storageFull',
+            'the quota is exceeded',
+            QUOTA_RETRY_AFTER_MS,
+          );
         }
         const assetText = upload.assetPath && getFileText(upload.assetPath);
         return writeRecord(zone, upload, assetText);

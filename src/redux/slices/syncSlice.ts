@@ -62,8 +62,10 @@ export const syncSlice = createSlice({
       state.needsAppUpdate = action.payload.needsAppUpdate;
     },
     syncFailed(state, action: PayloadAction<FailedRun>) {
-      state.failure = action.payload.failure;
-      state.isThrottled = action.payload.retryAfterMs > 0;
+      const {failure, retryAfterMs} = action.payload;
+      state.failure = failure;
+      // A quota error can carry a delay too, which must not block the deletions that free space.
+      state.isThrottled = retryAfterMs > 0 && failure !== 'storageFull';
       state.consecutiveFailureCount += 1;
     },
     retryDelayElapsed(state) {
