@@ -4,7 +4,13 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useId,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
@@ -55,6 +61,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const isSettled = useDoubleTapGuard(isVisible);
+  // The portal host renders its nodes as an array, so without a key two sheets would share state.
+  const portalKey = useId();
 
   useEffect(() => {
     if (isVisible) {
@@ -77,6 +85,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   return (
     <Portal>
       <View
+        key={portalKey}
         role="dialog"
         aria-modal
         onAccessibilityEscape={onDismiss}
