@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Cloud from 'lucide-react-native/icons/cloud';
+import Lock from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -14,6 +15,7 @@ const TOPICS = [
   {name: 'maps', icon: MapIcon},
   {name: 'sync', icon: Cloud},
   {name: 'backups', icon: Archive},
+  {name: 'lockScreen', icon: Lock},
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
