@@ -46,6 +46,23 @@ test('names the cause of a refused file and imports the other', async ({
   await expect(page.getByRole('alert')).toHaveText(/cut\.gpx.*is cut short/);
 });
 
+test('replaces the progress of a slow import with its result', async ({
+  app,
+  page,
+  t,
+}) => {
+  await app.launch();
+  await app.openTab('Trips');
+  await setFileFault(page, 'stalled');
+  await pickFiles(page, t, {'ride.gpx': buildGpx()});
+  await expect(page.getByText('Importing trips')).toBeInViewport();
+
+  await setFileFault(page, 'none');
+
+  await expect(page.getByText('Importing trips')).toBeHidden();
+  await expect(page.getByText('1 trip imported')).toBeInViewport();
+});
+
 test('cancels an import', async ({app, page, t}) => {
   await app.launch();
   await app.openTab('Trips');

@@ -27,20 +27,20 @@ test('import progress, result and error', async ({
     'Alpine tour.gpx': TOUR,
     'Stage 1.gpx': buildGpx(),
   });
-  await expect(page.getByText(t('gpx.import.progress'))).toBeVisible();
+  await expect(page.getByText(t('gpx.import.progress'))).toBeInViewport();
   await captureState('trips-import-progress');
 
   await setFileFault(page, 'none');
   await expect(
     page.getByText(t('gpx.import.imported', {count: 4})),
-  ).toBeVisible();
+  ).toBeInViewport();
   await captureState('trips-import-result');
 
   await app.pressButton(t('common.done'));
   await pickFiles(page, t, {
     'Mountain huts.gpx': buildGpx('<wpt lat="47" lon="9"/>'),
   });
-  await expect(page.getByText(t('gpx.import.failed'))).toBeVisible();
+  await expect(page.getByText(t('gpx.import.failed'))).toBeInViewport();
   await captureState('trips-import-error');
 });
 
@@ -55,12 +55,12 @@ test('export progress and error', async ({
   await app.launch({sampleTrips: true});
   await app.openTab('Settings');
 
-  await setFileFault(page, 'stalled', 20);
+  await setFileFault(page, 'stalled', 11);
   await app.pressButton(t('settings.exportAll'));
-  await expect(page.getByText(t('gpx.export.progress'))).toBeVisible();
+  await expect(page.getByText(t('gpx.export.progress'))).toBeInViewport();
   await captureState('tools-export-progress');
 
   await setFileFault(page, 'failing');
-  await expect(page.getByText(t('gpx.export.failed'))).toBeVisible();
+  await expect(page.getByText(t('gpx.export.failed'))).toBeInViewport();
   await captureState('tools-export-error');
 });
