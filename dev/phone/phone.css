@@ -19,6 +19,12 @@ body {
   scrollbar-width: none;
 }
 
+/* iOS keeps the layout of a covered screen, and with it the scroll position of its lists. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #app input {
   outline: none;
 }

@@ -8,9 +8,7 @@
 .panel-section h2 {
   margin: 0 0 6px;
   color: var(--accent);
-  font: 11px/16px NunitoSans-ExtraBold;
-  letter-spacing: 0.6px;
-  text-transform: uppercase;
+  font: 14px/18px NunitoSans-ExtraBold;
 }
 
 .panel-row {
