@@ -3,16 +3,17 @@ import {expect, test} from './fixtures';
 
 const EIFFEL_TOWER = {lat: 48.858222, lon: 2.2945};
 
+function getCenter(page: Page, testId: string) {
+  return page.getByTestId(testId).evaluate(element => {
+    const {x, y, width, height} = element.getBoundingClientRect();
+    return {x: x + width / 2, y: y + height / 2};
+  });
+}
+
 /** Returns the start marker's angle on screen, clockwise from the top of the dial. */
 async function getStartMarkerAngleDeg(page: Page) {
-  const [dial, marker] = await Promise.all(
-    ['dial-face', 'start-marker'].map(testId =>
-      page.getByTestId(testId).evaluate(element => {
-        const {x, y, width, height} = element.getBoundingClientRect();
-        return {x: x + width / 2, y: y + height / 2};
-      }),
-    ),
-  );
+  const dial = await getCenter(page, 'dial-face');
+  const marker = await getCenter(page, 'start-marker');
   return (Math.atan2(marker.x - dial.x, dial.y - marker.y) * 180) / Math.PI;
 }
 
