@@ -11,6 +11,7 @@ import {
   type TestApp,
 } from '../../../test/launchTestApp';
 import {moveNorth} from '../../../test/simulateMovement';
+import {launchDevicePair, syncInOrder} from '../../../test/syncDevices';
 import {
   buildMemoryFile,
   importGpx,
@@ -99,6 +100,19 @@ describe('duplicates', () => {
       failures: [],
     });
     expect(await listStoredTripRows(app)).toHaveLength(1);
+  });
+
+  test.each([
+    ['timed', buildGpx()],
+    ['untimed', buildGpx(ROUTE)],
+  ])('recognizes a synced %s trip', async (_kind, document) => {
+    const {deviceA, deviceB} = await launchDevicePair();
+    const [tripId] = (await importGpx(deviceA, document)).importedTripIds;
+    await syncInOrder(deviceA, deviceB);
+
+    const report = await importGpx(deviceB, document);
+
+    expect(report.duplicateTripIds).toEqual([tripId]);
   });
 
   test('imports the same route ridden at another time', async () => {
