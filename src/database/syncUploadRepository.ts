@@ -28,13 +28,13 @@ export function listPendingUploads(sql: SqlDriver): Promise<PendingUpload[]> {
   );
 }
 
-/** The trip stays pending if the user edited it after `uploadedTrip` was read. */
+/** The trip stays pending if it was edited, or gained an address, after `uploadedTrip` was read. */
 export function markTripUploaded(
   sql: SqlDriver,
   uploadedTrip: Trip,
   tag: string,
 ): Promise<void> {
-  const {id, deleted, updatedAt} = uploadedTrip;
+  const {id, deleted, updatedAt, startAddress, endAddress} = uploadedTrip;
   return sql.executeBatch([
     {
       query: `INSERT OR REPLACE INTO sync_records (tripId, tag, formatVersion, hasAsset, status)
@@ -42,9 +42,10 @@ export function markTripUploaded(
       params: [id, tag, SYNC_FORMAT_VERSION, Number(!deleted)],
     },
     {
-      query:
-        "UPDATE trips SET syncState = iif(updatedAt = ?, 'synced', 'pending') WHERE id = ?",
-      params: [updatedAt, id],
+      query: `UPDATE trips
+        SET syncState = iif((updatedAt, startAddress, endAddress) IS (?, ?, ?), 'synced', 'pending')
+        WHERE id = ?`,
+      params: [updatedAt, startAddress, endAddress, id],
     },
   ]);
 }

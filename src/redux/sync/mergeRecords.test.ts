@@ -1,4 +1,4 @@
-import type {TestApp} from '../../../test/launchTestApp';
+import {waitUntilIdle, type TestApp} from '../../../test/launchTestApp';
 import {
   advanceTime,
   deleteTripNow,
@@ -20,7 +20,7 @@ import {
   findLocalVersion,
 } from '../../database/syncMergeRepository';
 import {updateSyncState} from '../../database/syncStateRepository';
-import {buildTripUpdate} from '../../database/tripRepository';
+import {writeTripAddress} from '../../database/tripAddressRepository';
 import type {TripRecord} from '../../domain/sync/tripRecord';
 import type {Trip} from '../../domain/trip';
 
@@ -87,14 +87,12 @@ test('restores a trip with its points when a rename wins over a tombstone', asyn
 test('resolves a conflict that arises between the fetch and the upload', async () => {
   const {deviceA, deviceB, tripId} = await launchDevicePair();
   await advanceTime(deviceB, 1000);
-  await deviceA.services.sql.executeBatch([
-    buildTripUpdate(tripId, {updatedAt: '2027-01-02T09:00:00.000Z'}),
-  ]);
   interceptRequest(deviceA, 'saveRecord', 'request', () =>
     setTripName(deviceB, tripId, 'New name'),
   );
 
-  await syncInOrder(deviceA);
+  await setTripName(deviceA, tripId, 'Old name');
+  await waitUntilIdle();
 
   expect(await listTripNames(deviceA)).toEqual(['New name']);
   expect(getNotice(deviceA)).toBeNull();
@@ -127,17 +125,20 @@ test('keeps a trip hidden when a rename arrives during its Undo', async () => {
   ]);
 });
 
-test('shares an address that was found just after the upload', async () => {
+test('shares an address that is found during an upload', async () => {
   const {deviceA, deviceB, tripId} = await launchDevicePair();
-  await deviceA.services.sql.executeBatch([
-    buildTripUpdate(tripId, {endAddress: 'Landstrasse 19, Schaan'}),
-  ]);
+  interceptRequest(deviceA, 'saveRecord', 'response', () =>
+    writeTripAddress(
+      deviceA.services.sql,
+      {tripId, field: 'endAddress'},
+      'Schaan',
+    ),
+  );
 
-  await syncInOrder(deviceA, deviceB);
+  await setTripName(deviceA, tripId, 'Commute');
+  await syncInOrder(deviceB, deviceA, deviceB);
 
-  expect(await listTrips(deviceB)).toMatchObject([
-    {endAddress: 'Landstrasse 19, Schaan'},
-  ]);
+  expect(await listTrips(deviceB)).toMatchObject([{endAddress: 'Schaan'}]);
 });
 
 test.each([
