@@ -14,7 +14,7 @@ test.each([
   [
     'with both dates when it spans several days',
     {endedAt: '2026-10-27T10:00:00.000Z'},
-    'Sun, Oct 25, 02:30 – Tue, Oct 27, 12:00',
+    'Sun, Oct 25, 02:30 –\nTue, Oct 27, 12:00',
   ],
   [
     'with the year when it is from another year',

@@ -1,5 +1,6 @@
 import BottomSheet, {
   BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {useMemo, useRef, type ReactElement, type ReactNode} from 'react';
@@ -34,6 +35,11 @@ interface StatisticsSheetProps {
   /** Also visible at the middle position, at which the sheet opens. */
   mainSection: ReactNode;
   children: ReactNode;
+}
+
+/** The library's own background is a VoiceOver element with an English label. */
+function renderBackground({style}: BottomSheetBackgroundProps): ReactElement {
+  return <Animated.View style={style} />;
 }
 
 export function StatisticsSheet({
@@ -92,6 +98,7 @@ export function StatisticsSheet({
       animatedPosition={animatedTop}
       onChange={resetScrollPosition}
       handleComponent={SheetHandle}
+      backgroundComponent={renderBackground}
       backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}>
       <BottomSheetScrollView ref={scrollViewRef}>
         <View style={[styles.content, {paddingBottom: bottomInset}]}>
@@ -109,7 +116,7 @@ export function StatisticsSheet({
 }
 
 const styles = StyleSheet.create({
-  background: {borderRadius: 24, boxShadow: CARD_SHADOW},
+  background: {borderRadius: 24, boxShadow: CARD_SHADOW, pointerEvents: 'none'},
   content: {paddingHorizontal: SCREEN_MARGIN},
   summary: {paddingBottom: 12},
 });

@@ -1,8 +1,15 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useEffect, useState, type ReactElement} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {getTripNameLength, MAX_TRIP_NAME_LENGTH} from '../../domain/tripName';
+import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {BUTTON_HEIGHT, CONTROL_RADIUS} from '../../theme/metrics';
 import {MAX_FONT_SCALES, TEXT_STYLES} from '../../theme/typography';
 import {useColors} from '../../theme/useColors';
@@ -25,6 +32,15 @@ export function TripNameField({
   const colors = useColors();
   // The input is uncontrolled: props reach a portal one render late, which would move the caret.
   const [initialName] = useState(name);
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  const hasSheetOpened = useDoubleTapGuard(true);
+
+  // The sheet makes room for the keyboard from its resting position, so it must arrive first.
+  useEffect(() => {
+    if (hasSheetOpened) {
+      inputRef.current?.focus();
+    }
+  }, [hasSheetOpened]);
 
   useEffect(() => {
     if (errorText) {
@@ -46,9 +62,9 @@ export function TripNameField({
         </AppText>
       </View>
       <BottomSheetTextInput
+        ref={inputRef}
         aria-label={t('tripDetail.rename.label')}
         defaultValue={initialName}
-        autoFocus
         selectTextOnFocus
         clearButtonMode="while-editing"
         returnKeyType="done"

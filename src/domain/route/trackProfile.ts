@@ -4,7 +4,7 @@ import type {TrackSample} from './downsampledTrack';
 /** About one bin for every three points of a chart's width. Finer detail would draw as noise. */
 const BIN_COUNT = 110;
 /** A bin shows a stop when the trip stood still for this fraction of the bin's time. */
-const MIN_STOP_TIME_FRACTION = 0.4;
+const MIN_STOP_TIME_FRACTION = 0.25;
 /** Faster progress at a speed of 0 is a climb below the standstill threshold, not a stop. */
 const MAX_STOP_DRIFT_MPS = 0.1;
 
