@@ -20,23 +20,21 @@ export async function findDownsampledTrack(
 }
 
 /** Stores `track` and its thumbnail path, unless the trip was deleted while they were built. */
-export function storeDownsampledTrack(
+export async function storeDownsampledTrack(
   sql: SqlDriver,
   tripId: string,
   track: DownsampledTrack,
 ): Promise<void> {
-  return sql.executeBatch([
-    {
-      query: `INSERT OR REPLACE INTO downsampled_tracks (tripId, track)
-        SELECT id, ? FROM trips WHERE id = ? AND deleted = 0`,
-      params: [serializeTrack(track), tripId],
-    },
-    {
-      query:
-        'UPDATE trips SET trackVersion = ?, thumbnailPath = ? WHERE id = ? AND deleted = 0',
-      params: [TRACK_VERSION, buildThumbnailPath(track.samples), tripId],
-    },
-  ]);
+  // Two calls let the interface run between two long computations. The version makes the track valid, so it is last.
+  await sql.executeQuery(
+    `INSERT OR REPLACE INTO downsampled_tracks (tripId, track)
+      SELECT id, ? FROM trips WHERE id = ? AND deleted = 0`,
+    [serializeTrack(track), tripId],
+  );
+  await sql.executeQuery(
+    'UPDATE trips SET trackVersion = ?, thumbnailPath = ? WHERE id = ? AND deleted = 0',
+    [TRACK_VERSION, buildThumbnailPath(track.samples), tripId],
+  );
 }
 
 /** Lists the visible trips whose track is missing or outdated. The order is that of `trips_by_track_version`. */

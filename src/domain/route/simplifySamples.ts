@@ -42,23 +42,26 @@ function measureSpan(
   }
   const latWeight = METERS_PER_DEGREE / errorScales.positionM;
   const lonWeight = latWeight * Math.cos((start.lat * Math.PI) / 180);
-  const spanLength = end[interpolateBy] - start[interpolateBy] || 1;
+  // Read once, because Hermes interprets the loop below for every point of a trip several times.
+  const {lat, lon, speedMps, altM, [interpolateBy]: startProgress} = start;
+  const progressChange = end[interpolateBy] - startProgress || 1;
+  const latChange = end.lat - lat;
+  const lonChange = end.lon - lon;
+  const speedChangeMps = end.speedMps - speedMps;
+  const altChangeM = altM === null || end.altM === null ? 0 : end.altM - altM;
 
-  samples.slice(startIndex + 1, endIndex).forEach((sample, offset) => {
-    const fraction =
-      (sample[interpolateBy] - start[interpolateBy]) / spanLength;
-    const latError =
-      (start.lat + fraction * (end.lat - start.lat) - sample.lat) * latWeight;
-    const lonError =
-      (start.lon + fraction * (end.lon - start.lon) - sample.lon) * lonWeight;
-    const speedMps =
-      start.speedMps + fraction * (end.speedMps - start.speedMps);
-    const speedError = (speedMps - sample.speedMps) / errorScales.speedMps;
+  for (let index = startIndex + 1; index < endIndex; index += 1) {
+    const sample = samples[index] ?? start;
+    const fraction = (sample[interpolateBy] - startProgress) / progressChange;
+    const latError = (lat + fraction * latChange - sample.lat) * latWeight;
+    const lonError = (lon + fraction * lonChange - sample.lon) * lonWeight;
+    const speedError =
+      (speedMps + fraction * speedChangeMps - sample.speedMps) /
+      errorScales.speedMps;
     const altError =
-      start.altM === null || end.altM === null || sample.altM === null
+      altM === null || sample.altM === null
         ? 0
-        : (start.altM + fraction * (end.altM - start.altM) - sample.altM) /
-          errorScales.altM;
+        : (altM + fraction * altChangeM - sample.altM) / errorScales.altM;
     const squaredError =
       latError * latError +
       lonError * lonError +
@@ -66,9 +69,9 @@ function measureSpan(
       altError * altError;
     if (squaredError > span.squaredError) {
       span.squaredError = squaredError;
-      span.worstIndex = startIndex + 1 + offset;
+      span.worstIndex = index;
     }
-  });
+  }
   return span;
 }
 
