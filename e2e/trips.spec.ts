@@ -60,7 +60,9 @@ test.describe('with one trip, swiped to delete', () => {
     await expect(page.getByText('Trip deleted')).toBeHidden();
   });
 
-  test('keeps the trip deleted after a termination', async ({app, page}) => {
+  test('keeps the trip deleted after leaving the app', async ({app, page}) => {
+    await expect(page.getByText('Trip deleted')).toBeVisible();
+    await app.enterBackground();
     await app.relaunch();
     await app.openTab('Trips');
 

@@ -10,7 +10,8 @@ module.exports = (request, options) =>
   resolveWithWorklets(request, {
     ...options,
     packageFilter: manifest =>
-      SOURCE_PACKAGES.includes(manifest.name)
+      SOURCE_PACKAGES.includes(manifest.name) ||
+      request.endsWith('/ReanimatedSwipeable')
         ? {...manifest, main: manifest['react-native']}
         : manifest,
   });

@@ -1,15 +1,18 @@
+import {selectIsInForeground} from '../slices/deviceSlice';
 import {launchCompleted} from '../slices/interfaceSlice';
 import {selectUndoableTripIds, undoExpired} from '../slices/tripDeletionSlice';
-import {completeDeletions} from '../thunks/tripDeletionThunks';
+import {
+  completeDeletions,
+  restoreHiddenTrips,
+} from '../thunks/tripDeletionThunks';
 import type {StartListening} from '../types';
 
 const UNDO_TIMEOUT_MS = 5000;
 
 export function addTripDeletionListeners(startListening: StartListening): void {
-  // A trip is still hidden at launch when the app was terminated before its Undo expired.
   startListening({
     actionCreator: launchCompleted,
-    effect: (_action, {dispatch}) => dispatch(completeDeletions()),
+    effect: (_action, {dispatch}) => dispatch(restoreHiddenTrips()),
   });
 
   // Each delete restarts the timeout, and Undo cancels it.
@@ -17,11 +20,18 @@ export function addTripDeletionListeners(startListening: StartListening): void {
     predicate: (_action, state, previousState) =>
       selectUndoableTripIds(state).length !==
       selectUndoableTripIds(previousState).length,
-    async effect(_action, {cancelActiveListeners, delay, dispatch, getState}) {
+    async effect(
+      _action,
+      {cancelActiveListeners, condition, dispatch, getState},
+    ) {
       cancelActiveListeners();
       const tripIds = selectUndoableTripIds(getState());
       if (tripIds.length > 0) {
-        await delay(UNDO_TIMEOUT_MS);
+        // Undo also ends in the background, where iOS may suspend and then terminate the app.
+        await condition(
+          (_nextAction, state) => !selectIsInForeground(state),
+          UNDO_TIMEOUT_MS,
+        );
         dispatch(undoExpired());
         await dispatch(completeDeletions(tripIds));
       }

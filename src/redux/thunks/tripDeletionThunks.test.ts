@@ -104,11 +104,17 @@ describe('one delete', () => {
     expect(selectUndoableTripIds(app.store.getState())).toEqual(['a']);
   });
 
-  test('is completed at launch after a termination', async () => {
-    await terminateAndRelaunch();
+  test('is completed at once when the app enters the background', async () => {
+    app.services.appLifecycle.setAppState('background');
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(await readTripRow('a')).toMatchObject(TOMBSTONE);
-    expect(await readTripRow('b')).toMatchObject(WHOLE);
+  });
+
+  test('leaves the trip whole after a termination during the 5 s', async () => {
+    await terminateAndRelaunch();
+
+    expect(await readTripRow('a')).toMatchObject(WHOLE);
   });
 });
 
@@ -215,12 +221,12 @@ describe('full storage', () => {
       });
     });
 
-    test('completes the delete at the next launch', async () => {
+    test('lists the trip again at the next launch', async () => {
       app.services.sql.setStorageFault('none');
 
       await terminateAndRelaunch();
 
-      expect(await readTripRow('a')).toMatchObject(TOMBSTONE);
+      expect(await readTripRow('a')).toMatchObject(WHOLE);
     });
   });
 });

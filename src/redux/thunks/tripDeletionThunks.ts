@@ -46,15 +46,22 @@ export function restoreTrips(tripIds: string[]): AppThunk {
   };
 }
 
-/**
- * Reduces hidden trips to tombstones: those in `tripIds`, or by default all. It skips a trip that
- * sync has already deleted.
- */
-export function completeDeletions(tripIds?: string[]): AppThunk {
+/** A trip that is still hidden at launch may be one whose Undo could not be written, so it is kept. */
+export function restoreHiddenTrips(): AppThunk {
+  return async (dispatch, _getState, {sql}) => {
+    const tripIds = await listPendingDeleteIds(sql);
+    if (tripIds.length > 0) {
+      await dispatch(restoreTrips(tripIds));
+    }
+  };
+}
+
+/** Reduces hidden trips to tombstones. It skips a trip that sync has already deleted. */
+export function completeDeletions(tripIds: string[]): AppThunk {
   return async (dispatch, _getState, {sql, clock, logError}) => {
     try {
       const statements = (await listPendingDeleteIds(sql))
-        .filter(tripId => !tripIds || tripIds.includes(tripId))
+        .filter(tripId => tripIds.includes(tripId))
         .flatMap(tripId => [
           ...buildTombstoneStatements(tripId),
           buildEditMark(tripId, clock.getTimeMs()),
