@@ -66,6 +66,10 @@ export function readChanges(
       ...record,
       tag: String(revision),
     })),
+    assetChanges: pageRecords.map(({tripId}) => ({
+      tripId,
+      hasAsset: tripId in zone.assets,
+    })),
     changeToken: `${zone.id}:${pageRecords.at(-1)?.revision ?? tokenRevision}`,
     hasMore: changedRecords.length > pageSize,
   };

@@ -56,29 +56,26 @@ export function applyRemoteVersion(
   sql: SqlDriver,
   local: Trip,
   remote: TripPayload,
+  syncState: Trip['syncState'],
 ): Promise<void> {
   const statements = [
     ...buildContentStatements(local.id, remote),
-    buildMergedMark(local.id, !remote.deleted),
+    buildMergedMark(local.id),
     // Last, because it changes the value that every statement is restricted to.
-    buildTripUpdate(local.id, {
-      updatedAt: remote.updatedAt,
-      syncState: 'synced',
-    }),
+    buildTripUpdate(local.id, {updatedAt: remote.updatedAt, syncState}),
   ];
   return sql.executeBatch(
     statements.map(statement => restrictToVersion(statement, local)),
   );
 }
 
-/** Marks the local trip, if there is one, for upload over `remote`. */
+/** Marks the local trip, if there is one, for upload over the fetched record. */
 export function discardRemoteVersion(
   sql: SqlDriver,
   tripId: string,
-  remote: TripPayload,
 ): Promise<void> {
   return sql.executeBatch([
-    buildMergedMark(tripId, !remote.deleted),
+    buildMergedMark(tripId),
     buildTripUpdate(tripId, {syncState: 'pending'}),
   ]);
 }
@@ -105,7 +102,7 @@ export function stageDownload(
 export function publishDownload(sql: SqlDriver, tripId: string): Promise<void> {
   return sql.executeBatch([
     buildTripUpdate(tripId, {visibility: 'visible'}),
-    buildMergedMark(tripId, true),
+    buildMergedMark(tripId),
   ]);
 }
 

@@ -1,15 +1,31 @@
 import {SYNC_FORMAT_VERSION, type TripRecord} from '../domain/sync/tripRecord';
 import type {SqlDriver, SqlStatement} from '../services/SqlDriver';
-import type {ChangePage} from '../services/SyncStore';
+import type {AssetChange, ChangePage} from '../services/SyncStore';
 import {buildSyncStateUpdate} from './syncStateRepository';
 
 // The condition lets SQLite use the partial index of the same name.
 const UNMERGED_RECORDS = "sync_records WHERE status <> 'merged'";
 
+export interface UnmergedRecord extends TripRecord {
+  hasAsset: 0 | 1;
+}
+
+export function buildAssetChange({
+  tripId,
+  hasAsset,
+}: AssetChange): SqlStatement {
+  return {
+    query: hasAsset
+      ? 'INSERT OR IGNORE INTO sync_assets (tripId) VALUES (?)'
+      : 'DELETE FROM sync_assets WHERE tripId = ?',
+    params: [tripId],
+  };
+}
+
 /** Commits the records with their token, so that an interrupted fetch misses none. */
 export function storeChangePage(
   sql: SqlDriver,
-  {records, changeToken}: ChangePage,
+  {records, assetChanges, changeToken}: ChangePage,
 ): Promise<void> {
   return sql.executeBatch([
     ...records.map(({tripId, tag, formatVersion, payload}) => ({
@@ -17,24 +33,23 @@ export function storeChangePage(
         VALUES (?, ?, ?, ?, 'fetched')`,
       params: [tripId, tag, formatVersion, payload],
     })),
+    ...assetChanges.map(buildAssetChange),
     buildSyncStateUpdate({changeToken}),
   ]);
 }
 
-export function listFetchedRecords(sql: SqlDriver): Promise<TripRecord[]> {
-  return sql.executeQuery<TripRecord>(
-    `SELECT tripId, formatVersion, payload FROM ${UNMERGED_RECORDS} AND status = 'fetched'`,
+export function listFetchedRecords(sql: SqlDriver): Promise<UnmergedRecord[]> {
+  return sql.executeQuery<UnmergedRecord>(
+    `SELECT tripId, formatVersion, payload, tripId IN sync_assets AS hasAsset
+      FROM ${UNMERGED_RECORDS} AND status = 'fetched'`,
   );
 }
 
-export function buildMergedMark(
-  tripId: string,
-  hasAsset: boolean,
-): SqlStatement {
+export function buildMergedMark(tripId: string): SqlStatement {
   return {
     query:
-      "UPDATE sync_records SET status = 'merged', payload = NULL, hasAsset = ? WHERE tripId = ?",
-    params: [Number(hasAsset), tripId],
+      "UPDATE sync_records SET status = 'merged', payload = NULL WHERE tripId = ?",
+    params: [tripId],
   };
 }
 

@@ -54,6 +54,7 @@ export function resetSyncState(
       formatVersion: SYNC_FORMAT_VERSION,
     }),
     {query: 'DELETE FROM sync_records'},
+    {query: 'DELETE FROM sync_assets'},
     {query: "UPDATE trips SET syncState = 'local'"},
   ]);
 }

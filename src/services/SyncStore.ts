@@ -6,8 +6,15 @@ export interface FetchedRecord extends TripRecord {
   tag: string;
 }
 
+export interface AssetChange {
+  tripId: string;
+  hasAsset: boolean;
+}
+
 export interface ChangePage {
   records: FetchedRecord[];
+  /** The points assets that were saved or deleted. */
+  assetChanges: AssetChange[];
   changeToken: string;
   hasMore: boolean;
 }

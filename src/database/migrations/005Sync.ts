@@ -8,16 +8,16 @@ export const SYNC_MIGRATION: string[] = [
     stopReason TEXT CHECK (stopReason IN ('accountChanged', 'dataDeleted'))
   )`,
   'INSERT INTO sync_state (hasZone, formatVersion) VALUES (0, 1)',
-  // The latest known version of each record in iCloud. `payload` is kept only while `status` is
-  // `fetched`, and `hasAsset` is valid only while it is `merged`.
+  // The latest known version of each record in iCloud. `payload` is kept only until the merge.
   `CREATE TABLE sync_records (
     tripId TEXT PRIMARY KEY,
     tag TEXT NOT NULL,
     formatVersion INTEGER NOT NULL,
     payload TEXT,
-    hasAsset INTEGER NOT NULL DEFAULT 0,
     status TEXT NOT NULL CHECK (status IN ('fetched', 'merged', 'skipped'))
   )`,
+  // The trips whose points are in iCloud.
+  'CREATE TABLE sync_assets (tripId TEXT PRIMARY KEY) WITHOUT ROWID',
   // These two keep the cost of a run independent of the number of synced trips.
   `CREATE INDEX unmerged_records ON sync_records (status) WHERE status <> 'merged'`,
   `CREATE INDEX unsynced_trips ON trips (syncState) WHERE syncState <> 'synced'`,

@@ -29,6 +29,7 @@ import {tripsChanged} from '../slices/tripsSlice';
 import {syncNow} from '../thunks/syncThunks';
 
 const CASE_COUNT = Number(process.env.SYNC_CASE_COUNT ?? 30);
+const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_MS = CASE_COUNT * 4000;
 const POINT_COUNT = 3;
 // Two equal clocks produce ties, and the third is an hour behind.
@@ -200,7 +201,7 @@ test(
           }
         },
       ),
-      {seed: 1, numRuns: CASE_COUNT, unbiased: true},
+      {seed: SEED, numRuns: CASE_COUNT, unbiased: true},
     ),
   TIMEOUT_MS,
 );

@@ -85,7 +85,7 @@ export async function downloadTrip(
     } else if (code !== 'recordMissing') {
       throw error;
     }
-    // A missing asset means that another device has just deleted the trip. Its tombstone follows.
+    // A missing asset is followed by the trip's tombstone, or by an upload that restores it.
     await markRecordSkipped(sql, tripId);
   } finally {
     await assetFiles.deleteFile(assetPath);

@@ -104,10 +104,15 @@ test('does not apply a tombstone to a trip that was edited after the comparison'
   const comparedTrip = (await findLocalVersion(sql, tripId)) as Trip;
   await setTripName(deviceA, tripId, 'Commute');
 
-  await applyRemoteVersion(sql, comparedTrip, {
-    deleted: true,
-    updatedAt: '2026-01-01T00:00:00.000Z',
-  });
+  await applyRemoteVersion(
+    sql,
+    comparedTrip,
+    {
+      deleted: true,
+      updatedAt: '2026-01-01T00:00:00.000Z',
+    },
+    'synced',
+  );
 
   expect(await listTripNames(deviceA)).toEqual(['Commute']);
   expect(await listRows(deviceA, 'track_points')).toHaveLength(3);

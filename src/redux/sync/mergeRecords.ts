@@ -7,15 +7,16 @@ import {
 import {
   listFetchedRecords,
   markRecordSkipped,
+  type UnmergedRecord,
 } from '../../database/syncRecordRepository';
 import {compareVersions} from '../../domain/sync/compareVersions';
-import {decodeTripRecord, type TripRecord} from '../../domain/sync/tripRecord';
+import {decodeTripRecord} from '../../domain/sync/tripRecord';
 import type {PendingDownload} from './downloadTrip';
 import type {SyncRun} from './SyncRun';
 
 async function mergeRecord(
   {sql, reportTripsChange}: SyncRun,
-  record: TripRecord,
+  record: UnmergedRecord,
 ): Promise<PendingDownload | null> {
   const {tripId} = record;
   const remote = decodeTripRecord(record);
@@ -31,10 +32,14 @@ async function mergeRecord(
     return {tripId, remote};
   }
   if (order < 0 || !local) {
-    await discardRemoteVersion(sql, tripId, remote);
+    await discardRemoteVersion(sql, tripId);
     return null;
   }
-  await applyRemoteVersion(sql, local, remote);
+  // A tag from a lost zone can match a record of its replacement. Saving with it can leave a trip
+  // without points, or a tombstone with them. Uploading the trip again repairs both.
+  const isAssetCorrect = Boolean(record.hasAsset) === !remote.deleted;
+  const syncState = isAssetCorrect ? 'synced' : 'pending';
+  await applyRemoteVersion(sql, local, remote, syncState);
   if (order > 0) {
     reportTripsChange();
   }

@@ -3,7 +3,9 @@ import {createFakeCloud, createZone, getZone} from '../../../test/fakeCloud';
 import {waitUntilIdle, type TestApp} from '../../../test/launchTestApp';
 import {
   addTrip,
+  advanceTime,
   countRequests,
+  deleteTripNow,
   getCloudZone,
   getNotice,
   interceptRequest,
@@ -12,6 +14,7 @@ import {
   launchSyncedDevice,
   listTripNames,
   setSyncEnabled,
+  setTripName,
   syncInOrder,
 } from '../../../test/syncDevices';
 import {writeSettings} from '../../database/settingsRepository';
@@ -138,6 +141,23 @@ test('uploads every trip again when another device has recreated the zone', asyn
   await syncInOrder(deviceA);
 
   expect(Object.keys(getCloudZone(deviceA).assets)).toEqual([tripId]);
+});
+
+test('restores the points after a rename matched a tag in a recreated zone', async () => {
+  const {cloud, deviceA, deviceB, tripId} = await launchDevicePair();
+  await advanceTime(deviceA, 1000);
+  await setTripName(deviceA, tripId, 'Second version');
+  // The tombstone becomes the second version in the new zone, and so has the same tag.
+  interceptRequest(deviceA, 'saveRecord', 'request', async () => {
+    delete cloud.zonesByAccountId[DEFAULT_ACCOUNT_ID];
+    await syncInOrder(deviceB);
+    await deleteTripNow(deviceB, tripId);
+  });
+
+  await setTripName(deviceA, tripId, 'Commute');
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await listTripNames(deviceB)).toEqual(['Commute']);
 });
 
 test('transfers no trip again after its change token expires', async () => {
