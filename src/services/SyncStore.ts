@@ -1,7 +1,7 @@
 import type {TripRecord} from '../domain/sync/tripRecord';
 import type {Unsubscribe} from './Unsubscribe';
 
-export interface FetchedRecord extends TripRecord {
+interface FetchedRecord extends TripRecord {
   /** Opaque. Identifies this version of the record. */
   tag: string;
 }
