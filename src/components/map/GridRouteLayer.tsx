@@ -15,7 +15,7 @@ import {useGridCamera} from '../../hooks/useGridCamera';
 import {useGridScale} from '../../hooks/useGridScale';
 import {SCREEN_MARGIN} from '../../theme/metrics';
 import {useColors} from '../../theme/useColors';
-import {AnimatedPath} from './AnimatedPath';
+import {AnimatedPath} from '../common/AnimatedPath';
 import {FitRouteButton} from './FitRouteButton';
 import {GridMarker} from './GridMarker';
 import {buildBandPaths, buildGridPath} from './gridPaths';

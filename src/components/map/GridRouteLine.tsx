@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useAnimatedProps, type DerivedValue} from 'react-native-reanimated';
-import {AnimatedPath} from './AnimatedPath';
+import {AnimatedPath} from '../common/AnimatedPath';
 import {ROUTE_LINE_WIDTH, ROUTE_OUTLINE_WIDTH} from './routeLayer';
 
 interface GridRouteLineProps {

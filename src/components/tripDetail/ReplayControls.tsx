@@ -9,7 +9,6 @@ import type {TrackCursor} from '../../hooks/useTrackCursor';
 import {MIN_TOUCH_SIZE, PILL_RADIUS} from '../../theme/metrics';
 import {Button} from '../common/Button';
 import {SegmentedControl} from '../common/SegmentedControl';
-import {CursorTime} from './CursorTime';
 
 const REPLAY_RATES = [1, 10, 60];
 /** A shorter trip starts at 10×, because at 60× it would be over in under 5 s. */
@@ -38,7 +37,6 @@ export function ReplayControls({
         onPress={togglePlayback}
         style={styles.button}
       />
-      <CursorTime profile={profile} cursor={cursor} />
       <SegmentedControl
         label={t('tripDetail.replay.rate')}
         options={REPLAY_RATES}
@@ -53,11 +51,16 @@ export function ReplayControls({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    gap: 8,
+  },
   button: {
-    minWidth: 116,
+    minWidth: 124,
     minHeight: MIN_TOUCH_SIZE,
-    flexShrink: 1,
     borderRadius: PILL_RADIUS,
     paddingHorizontal: 16,
   },

@@ -46,6 +46,20 @@ test('shows each of two stops as a speed of 0', () => {
   ).toEqual([expect.closeTo(4990), expect.closeTo(9990)]);
 });
 
+test('keeps a brief peak narrow', () => {
+  const riding = repeatSpeed(10, 900);
+
+  const {speedSeries} = getProfile(
+    buildNorthwardTrack([riding, [20, 20], riding].flat()),
+  );
+
+  const peakIndex = speedSeries?.values.indexOf(20) ?? 0;
+  expect(speedSeries?.distancesM.slice(peakIndex - 1, peakIndex + 1)).toEqual([
+    expect.closeTo(8990),
+    expect.closeTo(9010),
+  ]);
+});
+
 test('charts a trip of two points', () => {
   const {speedSeries} = getProfile(buildNorthwardTrack([10, 10]));
 

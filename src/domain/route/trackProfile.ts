@@ -1,4 +1,4 @@
-import {groups, maxIndex, minIndex, range, sum} from 'd3-array';
+import {maxIndex, minIndex, range, sum} from 'd3-array';
 import type {TrackSample} from './downsampledTrack';
 
 /** About one bin for every three points of a chart's width. Finer detail would draw as noise. */
@@ -36,6 +36,10 @@ interface WeightedValue {
 }
 
 type ChartPoint = Pick<WeightedValue, 'distanceM' | 'value'>;
+
+function getValue({value}: ChartPoint): number {
+  return value;
+}
 
 function weighValues(
   samples: TrackSample[],
@@ -85,23 +89,34 @@ function reduceSpeedBin(bin: WeightedValue[]): ChartPoint[] {
     : averageBin(bin);
 }
 
-/** Reduces each bin of distance to one point, except that the lowest and the highest value stay exact. */
+/** Reduces each bin of distance to one point. The first item and those at `extremeIndexes` stay exact. */
 function buildSeries(
   items: WeightedValue[],
+  extremeIndexes: number[],
   trackDistanceM: number,
   reduceBin: (bin: WeightedValue[]) => ChartPoint[],
 ): ChartSeries | null {
-  const lowest = items[minIndex(items, item => item.value)];
-  const highest = items[maxIndex(items, item => item.value)];
-  const points = groups(items, (item, index) =>
-    // The first item has a bin of its own, as the last has, so that the series spans the whole track.
-    index === 0
-      ? -1
-      : Math.floor((item.distanceM / trackDistanceM) * BIN_COUNT),
-  ).flatMap(([, bin]) => {
-    const extremes = bin.filter(item => item === lowest || item === highest);
-    return extremes.length > 0 ? extremes : reduceBin(bin);
+  function getBinKey({distanceM}: WeightedValue, index: number): number {
+    // An extreme keeps its neighbors, so that a brief peak does not spread over a whole bin.
+    const isExact =
+      index === 0 ||
+      extremeIndexes.some(extremeIndex => Math.abs(index - extremeIndex) <= 1);
+    return isExact
+      ? -1 - index
+      : Math.floor((distanceM / trackDistanceM) * BIN_COUNT);
+  }
+
+  const bins: WeightedValue[][] = [];
+  let previousKey: number | null = null;
+  items.forEach((item, index) => {
+    const key = getBinKey(item, index);
+    if (key !== previousKey) {
+      bins.push([]);
+      previousKey = key;
+    }
+    bins.at(-1)?.push(item);
   });
+  const points = bins.flatMap(bin => (bin.length > 1 ? reduceBin(bin) : bin));
   if (trackDistanceM === 0 || points.length < 2) {
     return null;
   }
@@ -121,7 +136,17 @@ export function buildTrackProfile(samples: TrackSample[]): TrackProfile {
     distancesM: samples.map(sample => sample.distanceM),
     durationS,
     distanceM,
-    speedSeries: buildSeries(speeds, distanceM, reduceSpeedBin),
-    altitudeSeries: buildSeries(altitudes, distanceM, averageBin),
+    speedSeries: buildSeries(
+      speeds,
+      [maxIndex(speeds, getValue)],
+      distanceM,
+      reduceSpeedBin,
+    ),
+    altitudeSeries: buildSeries(
+      altitudes,
+      [minIndex(altitudes, getValue), maxIndex(altitudes, getValue)],
+      distanceM,
+      averageBin,
+    ),
   };
 }

@@ -2,7 +2,7 @@ import {extent} from 'd3-array';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type AccessibilityActionEvent} from 'react-native';
-import {interpolate, useDerivedValue} from 'react-native-reanimated';
+import {interpolate} from 'react-native-reanimated';
 import type {
   ChartSeries,
   TrackProfile,
@@ -39,17 +39,12 @@ export function ChartFrame({
   children,
 }: ChartFrameProps): ReactElement {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatter();
-  const distanceM = useWorkletState(
-    useDerivedValue(() =>
-      sampleIndex.value === null
-        ? null
-        : getDistanceAtIndexM(profile, sampleIndex.value),
-    ),
-  );
+  const {formatDistance, formatDuration} = useFormatter();
+  const cursorIndex = useWorkletState(sampleIndex);
+  const distanceM = getDistanceAtIndexM(profile, cursorIndex ?? 0);
 
   function formatReading(): string {
-    if (distanceM === null) {
+    if (cursorIndex === null) {
       const [min = 0, max = 0] = extent(values);
       return t('tripDetail.chart.range', {
         min: formatValue(min).text,
@@ -57,13 +52,18 @@ export function ChartFrame({
       });
     }
     const value = interpolate(distanceM, distancesM, values, 'clamp');
-    return `${formatDistance(distanceM).text} · ${formatValue(value).text}`;
+    const reading = `${formatDistance(distanceM).text} · ${formatValue(value).text}`;
+    if (profile.durationS === 0) {
+      return reading;
+    }
+    const timeS = interpolate(cursorIndex, profile.indexes, profile.timesS);
+    return `${formatDuration(timeS).text} · ${reading}`;
   }
 
   function stepCursor({nativeEvent}: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
     const stepM = (direction * profile.distanceM) / ACCESSIBILITY_STEP_COUNT;
-    sampleIndex.value = getIndexAtDistance(profile, (distanceM ?? 0) + stepM);
+    sampleIndex.value = getIndexAtDistance(profile, distanceM + stepM);
   }
 
   const reading = formatReading();
@@ -75,7 +75,7 @@ export function ChartFrame({
       aria-valuetext={reading}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepCursor}>
-      {distanceM === null ? (
+      {cursorIndex === null ? (
         <SectionHeading title={title} detail={t('tripDetail.chart.hint')} />
       ) : (
         <SectionHeading title={title} detail={reading} detailColor="accent" />

@@ -22,6 +22,8 @@ import {
 
 /** A label nearer than this to the right edge ends there instead of being centered on its tick. */
 const LABEL_HALF_WIDTH = 26;
+/** Room for the dot of a peak at the end of the trip. */
+const PEAK_DOT_OVERHANG = 5;
 
 interface ChartPlotProps {
   layout: ChartLayout;
@@ -53,7 +55,7 @@ export function ChartPlot({
   }
 
   return (
-    <Svg width={width} height={CHART_HEIGHT}>
+    <Svg width={width + PEAK_DOT_OVERHANG} height={CHART_HEIGHT}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={color} stopOpacity={0.28} />
