@@ -28,7 +28,6 @@ export function RenameSheet({
   const [typedName, setTypedName] = useState<string | null>(null);
   const [error, setError] = useState<RenameError>(null);
   const name = typedName ?? trip.name;
-  const hasChanges = name.trim() !== trip.name;
 
   function changeName(text: string): void {
     setTypedName(text);
@@ -43,15 +42,15 @@ export function RenameSheet({
     onClose();
   }
 
-  async function saveName(): Promise<void> {
-    const nameError = getTripNameError(name);
+  async function saveName(text: string): Promise<void> {
+    const nameError = getTripNameError(text);
     setError(nameError);
     if (nameError) {
       return;
     }
     try {
-      if (hasChanges) {
-        await dispatch(renameTrip(trip.id, name));
+      if (text.trim() !== trip.name) {
+        await dispatch(renameTrip(trip.id, text));
       }
       closeSheet();
     } catch (saveError) {
@@ -64,10 +63,10 @@ export function RenameSheet({
     <Sheet
       isVisible={isVisible}
       // Typed text is discarded only by Cancel, never by a swipe or a tap outside.
-      onDismiss={hasChanges ? undefined : closeSheet}
+      onDismiss={name === trip.name ? closeSheet : undefined}
       title={t('tripDetail.rename.title')}
       actions={[
-        {label: t('common.save'), onPress: saveName},
+        {label: t('common.save'), onPress: () => saveName(name)},
         {label: t('common.cancel'), variant: 'plain', onPress: closeSheet},
       ]}>
       <TripNameField

@@ -19,7 +19,8 @@ interface TripNameFieldProps {
   name: string;
   errorText: string | null;
   onChange: (name: string) => void;
-  onSubmit: () => void;
+  /** Receives the field's own text, which can be newer than `name`. */
+  onSubmit: (name: string) => void;
 }
 
 export function TripNameField({
@@ -72,7 +73,7 @@ export function TripNameField({
         maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         selectionColor={colors.accent}
         onChangeText={onChange}
-        onSubmitEditing={onSubmit}
+        onSubmitEditing={({nativeEvent}) => onSubmit(nativeEvent.text)}
         style={[
           styles.input,
           {
