@@ -210,6 +210,7 @@ test('a tap outside the rename sheet keeps the typed name', async ({
 }) => {
   await openRenameSheet(app, page);
   await page.getByLabel('Trip name').fill('Half-typed');
+  await expect(page.getByText('10/60')).toBeVisible();
 
   await page.mouse.click(200, 130);
   await page.evaluate(waitUntilStable);
