@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import {createInstance, type i18n, type ResourceLanguage} from 'i18next';
 import type {Language} from '../domain/language';
 import de from './locales/de.json';
-import {en} from './locales/en';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import ja from './locales/ja.json';
