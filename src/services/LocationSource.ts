@@ -1,7 +1,7 @@
 import type {RawFix} from '../domain/recording/fix';
 import type {Unsubscribe} from './Unsubscribe';
 
-export interface LocationObserver {
+interface LocationObserver {
   onFix(rawFix: RawFix): void;
   onPermissionDenied(): void;
 }

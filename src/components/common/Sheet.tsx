@@ -18,6 +18,7 @@ import {SCREEN_MARGIN} from '../../theme/metrics';
 import {useColors} from '../../theme/useColors';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
+import {SheetBackground} from './SheetBackground';
 
 // Shorter than the double-tap guard, at whose end a hidden sheet unmounts.
 const ANIMATION_CONFIG = {duration: 250};
@@ -64,6 +65,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
   // The portal host renders its nodes as an array, so without a key two sheets would share state.
   const portalKey = useId();
 
+  // bottom-sheet reports a close through the callback that it had when the animation began.
+  const onDismissRef = useRef(onDismiss);
+  useEffect(() => {
+    onDismissRef.current = isVisible ? onDismiss : undefined;
+  });
+
   useEffect(() => {
     if (isVisible) {
       sheetRef.current?.snapToIndex(0);
@@ -98,15 +105,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
           enablePanDownToClose={onDismiss !== undefined}
           keyboardBlurBehavior="restore"
           backdropComponent={onDismiss ? renderBackdrop : renderStaticBackdrop}
-          backgroundStyle={[
-            styles.background,
-            {backgroundColor: colors.surface},
-          ]}
+          backgroundComponent={SheetBackground}
           handleIndicatorStyle={[
             styles.handle,
             {backgroundColor: colors.border},
           ]}
-          onClose={isVisible ? onDismiss : undefined}>
+          onClose={() => onDismissRef.current?.()}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, {paddingBottom: insets.bottom + 16}]}>
               <View style={styles.text}>
@@ -131,7 +135,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   inactive: {pointerEvents: 'box-only'},
-  background: {borderRadius: 24},
   handle: {width: 36, height: 5},
   content: {paddingHorizontal: SCREEN_MARGIN, gap: 10},
   text: {gap: 6, paddingBottom: 8},

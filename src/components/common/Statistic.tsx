@@ -22,7 +22,12 @@ export function Statistic({
       role="group"
       aria-label={`${label}: ${quantity.text}`}
       style={style}>
-      <AppText variant="label" color="textMuted">
+      <AppText
+        variant="label"
+        color="textMuted"
+        maxFontSizeMultiplier={1.25}
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {label}
       </AppText>
       <AppText variant={variant} numberOfLines={1} adjustsFontSizeToFit>

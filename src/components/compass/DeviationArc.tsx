@@ -1,17 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedProps,
-  type SharedValue,
-} from 'react-native-reanimated';
-import Svg, {Path} from 'react-native-svg';
+import {useAnimatedProps, type SharedValue} from 'react-native-reanimated';
+import Svg from 'react-native-svg';
 import {convertMagneticBearing, getTurnDeg} from '../../domain/heading';
 import {useHeadingSelector, type HeadingStore} from '../../hooks/useHeading';
 import {useColors} from '../../theme/useColors';
+import {AnimatedPath} from '../common/AnimatedPath';
 import {getPolarPoint} from '../common/polarGeometry';
 import {DIAL_RADIUS, DIAL_VIEW_BOX} from './dialGeometry';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const ARC_WIDTH = 28;
 const ARC_RADIUS = DIAL_RADIUS - ARC_WIDTH / 2;

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, {Circle, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {useColors} from '../../theme/useColors';
+import {AnimatedPath} from '../common/AnimatedPath';
 import {buildTickPath, getPolarPoint} from '../common/polarGeometry';
 import {
   GAUGE_ARC_LENGTH,
@@ -18,7 +19,6 @@ import {
   getGaugeAngleDeg,
 } from './gaugeGeometry';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 // Just under the interval between fixes, so that the arc moves continuously.

@@ -1,6 +1,5 @@
 import BottomSheet, {
   BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {useMemo, useRef, type ReactElement, type ReactNode} from 'react';
@@ -13,8 +12,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
-import {CARD_SHADOW, SCREEN_MARGIN} from '../../theme/metrics';
-import {useColors} from '../../theme/useColors';
+import {SCREEN_MARGIN} from '../../theme/metrics';
+import {SheetBackground} from '../common/SheetBackground';
 import {SHEET_HANDLE_HEIGHT, SheetHandle} from './SheetHandle';
 
 /** The map that stays visible at the sheet's highest position, so that the marker can be followed. */
@@ -37,11 +36,6 @@ interface StatisticsSheetProps {
   children: ReactNode;
 }
 
-/** The library's own background is a VoiceOver element with an English label. */
-function renderBackground({style}: BottomSheetBackgroundProps): ReactElement {
-  return <Animated.View style={style} />;
-}
-
 export function StatisticsSheet({
   containerHeight,
   animatedTop,
@@ -49,7 +43,6 @@ export function StatisticsSheet({
   mainSection,
   children,
 }: StatisticsSheetProps): ReactElement {
-  const colors = useColors();
   const {bottom: bottomInset} = useSafeAreaInsets();
   const [summarySize, onSummaryLayout] = useLayoutSize();
   const [mainSectionSize, onMainSectionLayout] = useLayoutSize();
@@ -98,8 +91,7 @@ export function StatisticsSheet({
       animatedPosition={animatedTop}
       onChange={resetScrollPosition}
       handleComponent={SheetHandle}
-      backgroundComponent={renderBackground}
-      backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}>
+      backgroundComponent={SheetBackground}>
       <BottomSheetScrollView ref={scrollViewRef}>
         <View style={[styles.content, {paddingBottom: bottomInset}]}>
           <View onLayout={onSummaryLayout} style={styles.summary}>
@@ -116,7 +108,6 @@ export function StatisticsSheet({
 }
 
 const styles = StyleSheet.create({
-  background: {borderRadius: 24, boxShadow: CARD_SHADOW, pointerEvents: 'none'},
   content: {paddingHorizontal: SCREEN_MARGIN},
   summary: {paddingBottom: 12},
 });

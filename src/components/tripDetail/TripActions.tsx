@@ -27,11 +27,6 @@ export function TripActions({trip}: {trip: Trip}): ReactElement {
     setOpenSheet(null);
   }
 
-  /** The menu reports its dismissal after sliding out, by when one of its actions may have opened another sheet. */
-  function closeMenu(): void {
-    setOpenSheet(sheetName => (sheetName === 'menu' ? null : sheetName));
-  }
-
   async function confirmDeletion(): Promise<void> {
     closeSheet();
     if (await dispatch(deleteTrip(trip.id))) {
@@ -58,7 +53,7 @@ export function TripActions({trip}: {trip: Trip}): ReactElement {
       />
       <Sheet
         isVisible={openSheet === 'menu'}
-        onDismiss={closeMenu}
+        onDismiss={closeSheet}
         title={trip.name}
         actions={[
           {
