@@ -77,7 +77,8 @@ export function renameNewestTrip(): AppThunk {
 
 export function deleteNewestTrip(): AppThunk {
   return async (dispatch, _getState, {sql}) => {
-    await markTripPendingDelete(sql, await getNewestTripId(sql));
-    await dispatch(completeDeletions());
+    const tripId = await getNewestTripId(sql);
+    await markTripPendingDelete(sql, tripId);
+    await dispatch(completeDeletions([tripId]));
   };
 }
