@@ -1,7 +1,7 @@
 import {sum} from 'd3-array';
 import {getDistanceM} from '../coordinates';
 import {getIntervalS} from '../recording/distanceWindow';
-import {MAX_IMPLIED_SPEED_MPS} from '../recording/trackFilter';
+import {MAX_IMPLIED_SPEED_MPS} from '../recording/fix';
 import {getSpan, type GpxPoint} from './gpxTrack';
 
 // About Mach 2.

@@ -71,6 +71,27 @@ describe('distance and moving time', () => {
     expect(computeStatistics(points).movingTimeS).toBe(0);
   });
 
+  test('takes moving time from the positions when the device speed stays 0', () => {
+    const points = range(101).map(second => ({
+      northM: 5 * second,
+      speedMps: 0,
+    }));
+
+    expect(computeStatistics(points)).toMatchObject({
+      movingTimeS: 100,
+      avgSpeedMps: expect.closeTo(5),
+    });
+  });
+
+  test('does not count a short stop as moving time', () => {
+    const points = [
+      ...range(13).map(() => ({speedMps: 0})),
+      {northM: 8, speedMps: 8},
+    ];
+
+    expect(computeStatistics(points).movingTimeS).toBe(1);
+  });
+
   test('excludes the gap between segments', () => {
     const points = [
       {northM: 0},

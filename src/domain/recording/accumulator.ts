@@ -4,6 +4,7 @@ import {
   getIntervalS,
   getWindowLengthM,
   getWindowSpeedMps,
+  isDeviceSpeedStuck,
   isWindowMoving,
   openWindow,
   shouldCloseWindow,
@@ -19,7 +20,7 @@ import {
 } from './medianPeak';
 
 /** A device speed says nothing about a longer interval before it, such as a tunnel or a rest. */
-const MAX_DEVICE_SPEED_INTERVAL_S = 10;
+export const MAX_DEVICE_SPEED_INTERVAL_S = 10;
 
 /** The running totals of a track. Its size does not depend on the point count. */
 export interface Accumulator {
@@ -50,13 +51,15 @@ function closeWindow(
   accumulator: Accumulator,
   window: DistanceWindow,
 ): Accumulator {
+  const uncountedTimeS = isDeviceSpeedStuck(window)
+    ? window.durationS
+    : accumulator.undecidedTimeS;
   return {
     ...accumulator,
     window: openWindow(window.lastPoint),
     distanceM: accumulator.distanceM + getWindowLengthM(window),
     movingTimeS:
-      accumulator.movingTimeS +
-      (isWindowMoving(window) ? accumulator.undecidedTimeS : 0),
+      accumulator.movingTimeS + (isWindowMoving(window) ? uncountedTimeS : 0),
     undecidedTimeS: 0,
     windowSpeeds: addMedianSample(
       accumulator.windowSpeeds,

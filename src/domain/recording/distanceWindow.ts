@@ -17,6 +17,8 @@ export interface DistanceWindow {
   /** The sum of the distances between consecutive points. */
   pathLengthM: number;
   hasOnlyGoodPoints: boolean;
+  /** The highest device speed after `firstPoint`, or 0 without any. */
+  maxDeviceSpeedMps: number;
 }
 
 /** Returns 0 for points without times. */
@@ -32,6 +34,7 @@ export function openWindow(point: Measurement): DistanceWindow {
     displacementM: 0,
     pathLengthM: 0,
     hasOnlyGoodPoints: getGpsStatus(point.hAccM) === 'good',
+    maxDeviceSpeedMps: 0,
   };
 }
 
@@ -50,6 +53,7 @@ export function extendWindow(
     pathLengthM: window.pathLengthM + stepM,
     hasOnlyGoodPoints:
       window.hasOnlyGoodPoints && getGpsStatus(point.hAccM) === 'good',
+    maxDeviceSpeedMps: Math.max(window.maxDeviceSpeedMps, point.speedMps ?? 0),
   };
 }
 
@@ -58,6 +62,15 @@ export function isWindowMoving({
   durationS,
 }: DistanceWindow): boolean {
   return durationS > 0 && displacementM / durationS >= MIN_MOVING_SPEED_MPS;
+}
+
+/** True when the positions show sustained motion that no device speed reports. */
+export function isDeviceSpeedStuck(window: DistanceWindow): boolean {
+  return (
+    window.maxDeviceSpeedMps === 0 &&
+    window.durationS >= MIN_DURATION_WITHOUT_SPEED_S &&
+    isWindowMoving(window)
+  );
 }
 
 export function shouldCloseWindow({

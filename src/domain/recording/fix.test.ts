@@ -43,3 +43,9 @@ test('derives the speed from distance and time without a device speed', () => {
 
   expect(getLiveSpeedMps(nextFix, FIX)).toBeCloseTo(4);
 });
+
+test('derives no speed from a jump', () => {
+  const nextFix = {...FIX, ...getPositionAt(2000), t: 2000, speedMps: null};
+
+  expect(getLiveSpeedMps(nextFix, FIX)).toBeNull();
+});

@@ -15,6 +15,8 @@ export interface Fix extends Coordinates {
 export type RawFix = Record<keyof Fix, number>;
 
 export const MIN_MOVING_SPEED_MPS = 0.5;
+/** A faster step between two positions is a jump. */
+export const MAX_IMPLIED_SPEED_MPS = 100;
 
 export function convertNegativeToNull(value: number): number | null {
   return value >= 0 ? value : null;
@@ -43,7 +45,7 @@ export function applyStandstillThreshold(speedMps: number): number {
   return speedMps < MIN_MOVING_SPEED_MPS ? 0 : speedMps;
 }
 
-/** Returns the device speed, otherwise distance ÷ time since `previousFix`, otherwise null. */
+/** Returns the device speed, otherwise distance ÷ time since `previousFix`. Null without either, and for a jump. */
 export function getLiveSpeedMps(
   fix: Fix,
   previousFix: Fix | null,
@@ -55,5 +57,8 @@ export function getLiveSpeedMps(
     return null;
   }
   const intervalS = (fix.t - previousFix.t) / 1000;
-  return applyStandstillThreshold(getDistanceM(previousFix, fix) / intervalS);
+  const speedMps = getDistanceM(previousFix, fix) / intervalS;
+  return speedMps > MAX_IMPLIED_SPEED_MPS
+    ? null
+    : applyStandstillThreshold(speedMps);
 }

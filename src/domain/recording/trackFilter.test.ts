@@ -2,18 +2,22 @@ import {range} from 'd3-array';
 import {buildMeasurement} from '../../../test/trackBuilders';
 import {EMPTY_TRACK_FILTER, filterMeasurement} from './trackFilter';
 
-/** Returns the times, in seconds, of the measurements that end up as points. */
-function getAcceptedTimesS(measurements) {
-  const timesS = [];
+/** Returns the measurements that end up as points. */
+function getPoints(measurements) {
+  const points = [];
   let filter = EMPTY_TRACK_FILTER;
   for (const measurement of measurements) {
     const result = filterMeasurement(filter, buildMeasurement(measurement));
     filter = result.filter;
     if (result.point) {
-      timesS[result.point.sequence] = result.point.t / 1000;
+      points[result.point.sequence] = result.point;
     }
   }
-  return timesS;
+  return points;
+}
+
+function getAcceptedTimesS(measurements) {
+  return getPoints(measurements).map(point => point.t / 1000);
 }
 
 test.each([
@@ -67,4 +71,46 @@ test('replaces an outlier that becomes reachable before the fifth jump', () => {
   ];
 
   expect(getAcceptedTimesS(measurements)).toEqual([0, 33, 34]);
+});
+
+test('replaces a wrong first point that becomes reachable before the fifth jump', () => {
+  const measurements = [
+    {timeS: 0, eastM: 250},
+    ...range(1, 5).map(timeS => ({timeS})),
+  ];
+
+  expect(getAcceptedTimesS(measurements)).toEqual([3, 4]);
+});
+
+test('starts a segment when a replacement is also a jump from the point before', () => {
+  const measurements = range(8).map(timeS => ({
+    timeS,
+    eastM: timeS < 3 ? 2000 : 0,
+  }));
+
+  expect(getPoints(measurements).map(point => point.segment)).toEqual([
+    0, 0, 1,
+  ]);
+});
+
+describe('after a gap', () => {
+  test.each([
+    ['a subway ride', 1.4, {timeS: 300, northM: 6000, speedMps: 1.4}],
+    ['a fast start from rest', 0, {timeS: 15, northM: 400, speedMps: 40}],
+    ['a step without device speeds', null, {timeS: 30, northM: 2000}],
+  ])('accepts %s', (_description, speedMps, measurement) => {
+    expect(getPoints([{speedMps}, measurement])).toHaveLength(2);
+  });
+
+  test.each([1.4, null])(
+    'rejects 2 km in 30 s from a walk, at a device speed of %s',
+    speedMps => {
+      const measurements = [
+        {speedMps: 1.4},
+        {timeS: 30, eastM: 2000, speedMps},
+      ];
+
+      expect(getAcceptedTimesS(measurements)).toEqual([0]);
+    },
+  );
 });

@@ -3,15 +3,18 @@ import type {IndexedPoint, Measurement} from '../trip';
 import {
   accumulatePoint,
   EMPTY_ACCUMULATOR,
+  MAX_DEVICE_SPEED_INTERVAL_S,
   type Accumulator,
 } from './accumulator';
 import {getIntervalS} from './distanceWindow';
+import {MAX_IMPLIED_SPEED_MPS} from './fix';
 
 export const MAX_ACCURACY_M = 50;
 // Below 1 s, because fixes at 1 Hz arrive with jitter.
 const MIN_INTERVAL_S = 0.9;
 const MIN_STEP_M = 5;
-export const MAX_IMPLIED_SPEED_MPS = 100;
+// Sustained for longer than `MAX_DEVICE_SPEED_INTERVAL_S`, this exceeds an airliner's takeoff.
+const MAX_ACCELERATION_MPS2 = 3;
 const DEVICE_SPEED_MARGIN = 1.5;
 const MAX_CONSECUTIVE_JUMP_COUNT = 4;
 const MIN_OUTLIER_DISTANCE_M = 100;
@@ -29,10 +32,7 @@ export interface TrackFilter {
 
 export interface FilterResult {
   filter: TrackFilter;
-  /**
-   * Null when the measurement is rejected. A point with the `sequence` of the last one replaces
-   * it, and starts the next segment.
-   */
+  /** Null when the measurement is rejected. A point with the `sequence` of the last one replaces it. */
   point: IndexedPoint | null;
 }
 
@@ -79,19 +79,6 @@ function acceptMeasurement(
   return {filter: appendPoint(filter, point), point};
 }
 
-function replaceLastPoint(
-  filter: TrackFilter,
-  measurement: Measurement,
-): FilterResult {
-  const restoredFilter = {
-    ...filter,
-    pointCount: filter.pointCount - 1,
-    segmentIndex: filter.segmentIndex + 1,
-    accumulator: filter.previousAccumulator,
-  };
-  return acceptMeasurement(restoredFilter, measurement);
-}
-
 /** Movement that the device's own speed confirms is not a jump, as on a fast train. */
 function getConfirmedSpeedMps(from: Measurement, to: Measurement): number {
   const fromSpeedMps = from.speedMps ?? to.speedMps ?? 0;
@@ -99,21 +86,74 @@ function getConfirmedSpeedMps(from: Measurement, to: Measurement): number {
   return DEVICE_SPEED_MARGIN * Math.min(fromSpeedMps, toSpeedMps);
 }
 
+/** Returns the highest mean speed that the device speeds allow across a gap without fixes. */
+function getReachableSpeedMps(from: Measurement, to: Measurement): number {
+  const intervalS = getIntervalS(from, to);
+  if (from.speedMps === null || intervalS <= MAX_DEVICE_SPEED_INTERVAL_S) {
+    return Infinity;
+  }
+  return (
+    Math.max(from.speedMps, to.speedMps ?? 0) +
+    (MAX_ACCELERATION_MPS2 * intervalS) / 2
+  );
+}
+
+/** A longer step is a jump. */
+function getMaxStepM(
+  from: Measurement,
+  to: Measurement,
+  maxImpliedSpeedMps: number,
+): number {
+  const maxSpeedMps = Math.max(
+    Math.min(maxImpliedSpeedMps, getReachableSpeedMps(from, to)),
+    getConfirmedSpeedMps(from, to),
+  );
+  return maxSpeedMps * getIntervalS(from, to);
+}
+
+/** Returns the point before the last one, unless the last one started its segment. */
+function findEarlierPoint({
+  previousAccumulator: {lastPoint},
+  segmentIndex,
+}: TrackFilter): IndexedPoint | null {
+  return lastPoint?.segment === segmentIndex ? lastPoint : null;
+}
+
+/** Starts the next segment when `measurement` is a jump from the earlier point too. */
+function replaceLastPoint(
+  filter: TrackFilter,
+  measurement: Measurement,
+  maxImpliedSpeedMps: number,
+): FilterResult {
+  const earlierPoint = findEarlierPoint(filter);
+  const isJump =
+    earlierPoint !== null &&
+    getDistanceM(earlierPoint, measurement) >
+      getMaxStepM(earlierPoint, measurement, maxImpliedSpeedMps);
+  const restoredFilter = {
+    ...filter,
+    pointCount: filter.pointCount - 1,
+    segmentIndex: filter.segmentIndex + (isJump ? 1 : 0),
+    accumulator: filter.previousAccumulator,
+  };
+  return acceptMeasurement(restoredFilter, measurement);
+}
+
 /**
- * An outlier within a few hundred meters becomes reachable before the jump count runs out. It
- * shows as a measurement, after jumps, that lies far nearer to the point before the last.
+ * An outlier within a few hundred meters becomes reachable before the jump count runs out. It shows
+ * as a long step after jumps, from a point that started its segment or lies off the earlier one.
  */
 function isReturnFromOutlier(
   filter: TrackFilter,
   measurement: Measurement,
   stepM: number,
 ): boolean {
-  const earlierPoint = filter.previousAccumulator.lastPoint;
+  if (filter.consecutiveJumpCount === 0 || stepM <= MIN_OUTLIER_DISTANCE_M) {
+    return false;
+  }
+  const earlierPoint = findEarlierPoint(filter);
   return (
-    filter.consecutiveJumpCount > 0 &&
-    earlierPoint !== null &&
-    stepM > MIN_OUTLIER_DISTANCE_M &&
-    getDistanceM(earlierPoint, measurement) < stepM / 2
+    earlierPoint === null || getDistanceM(earlierPoint, measurement) < stepM / 2
   );
 }
 
@@ -142,8 +182,7 @@ export function filterMeasurement(
     return {filter, point: null};
   }
   const isJump =
-    stepM / intervalS >
-    Math.max(maxImpliedSpeedMps, getConfirmedSpeedMps(lastPoint, measurement));
+    stepM > getMaxStepM(lastPoint, measurement, maxImpliedSpeedMps);
   if (isJump && filter.consecutiveJumpCount < MAX_CONSECUTIVE_JUMP_COUNT) {
     return {
       filter: {
@@ -154,7 +193,7 @@ export function filterMeasurement(
     };
   }
   if (isJump || isReturnFromOutlier(filter, measurement, stepM)) {
-    return replaceLastPoint(filter, measurement);
+    return replaceLastPoint(filter, measurement, maxImpliedSpeedMps);
   }
   return acceptMeasurement(filter, measurement);
 }
