@@ -92,6 +92,7 @@ export async function loadUnfinishedRecording(
       earlierSegments,
       ({startedAtMs, endedAtMs}) => endedAtMs - startedAtMs,
     ),
+    clockOffsetMs: 0,
     startPosition: startPosition ?? null,
     filter,
   };

@@ -1,11 +1,14 @@
 import type {Coordinates} from '../coordinates';
 import type {IndexedPoint, Measurement, Segment, TripStatistics} from '../trip';
 import {getStatistics} from './accumulator';
+import {FIX_TIMEOUT_MS} from './gpsStatus';
 import {
   EMPTY_TRACK_FILTER,
   filterMeasurement,
   type TrackFilter,
 } from './trackFilter';
+
+const USUAL_FIX_INTERVAL_MS = 1000;
 
 export interface TimedMeasurement extends Measurement {
   t: number;
@@ -19,6 +22,8 @@ export interface Recording {
   segment: Segment;
   /** The duration of all segments before `segment`. */
   earlierTimeMs: number;
+  /** Added to every device time, so that the trip's times still ascend after the clock is set back. */
+  clockOffsetMs: number;
   startPosition: Coordinates | null;
   filter: TrackFilter;
 }
@@ -35,6 +40,7 @@ export function createRecording(tripId: string, timeMs: number): Recording {
     status: 'recording',
     segment: {index: 0, startedAtMs: timeMs, endedAtMs: timeMs},
     earlierTimeMs: 0,
+    clockOffsetMs: 0,
     startPosition: null,
     filter: EMPTY_TRACK_FILTER,
   };
@@ -49,7 +55,10 @@ function extendSegment(recording: Recording, timeMs: number): Recording {
   if (recording.status === 'paused') {
     return recording;
   }
-  const endedAtMs = Math.max(recording.segment.endedAtMs, timeMs);
+  const endedAtMs = Math.max(
+    recording.segment.endedAtMs,
+    timeMs + recording.clockOffsetMs,
+  );
   return {...recording, segment: {...recording.segment, endedAtMs}};
 }
 
@@ -60,30 +69,61 @@ export function pauseRecording(
   return {...extendSegment(recording, timeMs), status: 'paused'};
 }
 
-export function startNextSegment(
+function startNextSegment(
   recording: Recording,
-  timeMs: number,
+  startedAtMs: number,
 ): Recording {
   const index = recording.segment.index + 1;
   return {
     ...recording,
-    status: 'recording',
-    segment: {index, startedAtMs: timeMs, endedAtMs: timeMs},
+    segment: {index, startedAtMs, endedAtMs: startedAtMs},
     earlierTimeMs: getRecordedTimeMs(recording),
     filter: {...recording.filter, segmentIndex: index},
   };
 }
 
+export function resumeRecording(
+  recording: Recording,
+  timeMs: number,
+): Recording {
+  const startedAtMs = Math.max(timeMs, recording.segment.endedAtMs);
+  return {
+    ...startNextSegment(recording, startedAtMs),
+    status: 'recording',
+    clockOffsetMs: startedAtMs - timeMs,
+  };
+}
+
+/**
+ * A late fix is dated before the last point, but arrives after it. When `receivedAtMs` is well before
+ * that point too, the device clock has been set back.
+ */
+export function updateClockOffset(
+  recording: Recording,
+  fixTimeMs: number,
+  receivedAtMs: number,
+): Recording {
+  const lagMs = recording.segment.endedAtMs - Math.max(fixTimeMs, receivedAtMs);
+  return lagMs > recording.clockOffsetMs + FIX_TIMEOUT_MS
+    ? {...recording, clockOffsetMs: lagMs + USUAL_FIX_INTERVAL_MS}
+    : recording;
+}
+
+/** `recording` must not be paused. */
 export function addMeasurement(
   recording: Recording,
   measurement: TimedMeasurement,
 ): RecordingStep {
-  const {status, segment} = recording;
+  const {segment, clockOffsetMs} = recording;
+  const t = measurement.t + clockOffsetMs;
   // iOS starts a watch with a cached fix, which may be old and far away.
-  if (status === 'paused' || measurement.t < segment.startedAtMs) {
+  if (t < segment.startedAtMs) {
     return {recording, point: null};
   }
-  const {filter, point} = filterMeasurement(recording.filter, measurement);
+  const {filter, point} = filterMeasurement(recording.filter, {
+    ...measurement,
+    t,
+  });
   if (point === null) {
     return {recording: {...recording, filter}, point};
   }

@@ -10,6 +10,9 @@ import {
   selectRecordingStatistics,
 } from '../slices/recorderSlice';
 
+// 2 km east of the test track.
+const WRONG_LON = 9.0264;
+
 let app;
 let services;
 
@@ -52,30 +55,76 @@ test('ignores a cached first fix from before Start', async () => {
   expect((await stopAndReadTrip(app)).distanceM).toBeCloseTo(140);
 });
 
-describe('with one fix 2 km off after a 30 s gap', () => {
-  let trip;
+describe.each([
+  {gapS: 30, wrongFixCount: 1},
+  {gapS: 30, wrongFixCount: 3},
+  {gapS: 80, wrongFixCount: 1},
+])(
+  'with $wrongFixCount fixes 2 km off after a gap of $gapS s',
+  ({gapS, wrongFixCount}) => {
+    let trip;
 
+    beforeEach(async () => {
+      const returnTimeS = 100 + gapS + wrongFixCount;
+      await moveNorth(services, {speedMps: 1.4, durationS: 100});
+      services.clock.advanceTime(gapS * 1000);
+      await moveNorth(services, {
+        lon: WRONG_LON,
+        speedMps: 1.4,
+        durationS: wrongFixCount - 1,
+      });
+      services.clock.advanceTime(1000);
+      await moveNorth(services, {
+        northM: 1.4 * returnTimeS,
+        speedMps: 1.4,
+        durationS: 200 - returnTimeS,
+      });
+      trip = await stopAndReadTrip(app);
+    });
+
+    test('counts the whole walk and nothing else', () => {
+      expect(trip.distanceM).toBeCloseTo(280);
+    });
+
+    test('leaves them out of the route', async () => {
+      const points = await readPoints(app, trip.id);
+
+      expect(new Set(points.map(point => point.lon))).toEqual(new Set([9]));
+    });
+
+    test('loses no elapsed time', () => {
+      expect(trip.totalTimeS).toBe(200);
+    });
+  },
+);
+
+test('ignores a fix 2 km off just before Stop', async () => {
+  await moveNorth(services, {speedMps: 1.4, durationS: 100});
+  services.clock.advanceTime(30_000);
+
+  await emitFix(services, {lon: WRONG_LON, speedMps: 1.4});
+
+  expect((await stopAndReadTrip(app)).distanceM).toBeCloseTo(140);
+});
+
+describe('when the device clock is set back by an hour', () => {
   beforeEach(async () => {
-    await moveNorth(services, {speedMps: 1.4, durationS: 100});
-    services.clock.advanceTime(30_000);
-    await emitFix(services, {northM: 182, lon: 9.0264, speedMps: 1.4});
-    services.clock.advanceTime(1000);
-    await moveNorth(services, {northM: 183.4, speedMps: 1.4, durationS: 69});
-    trip = await stopAndReadTrip(app);
+    await moveNorth(services, {speedMps: 10, durationS: 10});
+    services.clock.advanceTime(1000 - 3_600_000);
+    await moveNorth(services, {northM: 110, speedMps: 10, durationS: 9});
   });
 
-  test('counts only the walk before and after it', () => {
-    expect(trip.distanceM).toBeCloseTo(1.4 * (100 + 65));
+  test('keeps recording', async () => {
+    expect(await stopAndReadTrip(app)).toMatchObject({
+      pointCount: 21,
+      distanceM: expect.closeTo(200),
+    });
   });
 
-  test('removes that fix from the route', async () => {
-    const points = await readPoints(app, trip.id);
+  test('keeps the timer running', async () => {
+    services.clock.advanceTime(5000);
 
-    expect(new Set(points.map(point => point.lon))).toEqual(new Set([9]));
-  });
-
-  test('loses no elapsed time', () => {
-    expect(trip.totalTimeS).toBe(200);
+    expect((await stopAndReadTrip(app)).totalTimeS).toBe(25);
   });
 });
 

@@ -10,6 +10,7 @@ import {
 import {normalizeFix, type Fix, type RawFix} from '../../domain/recording/fix';
 import {
   addMeasurement,
+  updateClockOffset,
   type Recording,
   type TimedMeasurement,
 } from '../../domain/recording/recording';
@@ -57,19 +58,22 @@ function rollOverTrip(
       dispatch(recordingStarted(newTrip.recording));
       dispatch(tripsChanged({needsUpload: true}));
       dispatch(toastShown('recording.rolledOver'));
-      await dispatch(recordMeasurement(measurement));
+      await dispatch(recordMeasurement(measurement, measurement.t));
     }
   };
 }
 
-function recordMeasurement(measurement: TimedMeasurement): AppThunk {
+function recordMeasurement(
+  measurement: TimedMeasurement,
+  receivedAtMs: number,
+): AppThunk {
   return async (dispatch, getState, {createId}) => {
     const previous = selectRecording(getState());
     if (previous?.status !== 'recording') {
       return;
     }
     const {recording, point: indexedPoint} = addMeasurement(
-      previous,
+      updateClockOffset(previous, measurement.t, receivedAtMs),
       measurement,
     );
     if (!indexedPoint) {
@@ -98,11 +102,14 @@ export function receiveFix(rawFix: RawFix): AppThunk {
     if (!fix) {
       return;
     }
-    dispatch(fixReceived({fix, receivedAtMs: clock.getTimeMs()}));
+    const receivedAtMs = clock.getTimeMs();
+    dispatch(fixReceived({fix, receivedAtMs}));
     const measurement = createMeasurement(
       fix,
       selectAltitudeFusion(getState()),
     );
-    await enqueueRecorderTask(() => dispatch(recordMeasurement(measurement)));
+    await enqueueRecorderTask(() =>
+      dispatch(recordMeasurement(measurement, receivedAtMs)),
+    );
   };
 }

@@ -10,6 +10,7 @@ import {
   selectRecorderNotice,
   selectRecordingStatus,
 } from '../slices/recorderSlice';
+import {refreshPermissions} from './deviceThunks';
 import {pauseTrip, resumeTrip, startTrip, stopTrip} from './recorderCommands';
 
 test('a double tap on Start begins one trip', async () => {
@@ -115,6 +116,41 @@ test.each([
     });
   },
 );
+
+describe('with a location prompt that stays open for a minute', () => {
+  async function resetLocationPermission({
+    services: {permissions, clock},
+    store,
+  }) {
+    permissions.setState({location: 'undetermined'});
+    permissions.requestPermission = async () => {
+      clock.advanceTime(60_000);
+      permissions.setState({location: 'always'});
+    };
+    await store.dispatch(refreshPermissions());
+  }
+
+  test('Start counts time from the answer', async () => {
+    const app = await launchTestApp();
+    await resetLocationPermission(app);
+
+    await app.store.dispatch(startTrip());
+    await moveNorth(app.services, {speedMps: 5, durationS: 10});
+
+    expect((await stopAndReadTrip(app)).totalTimeS).toBe(10);
+  });
+
+  test('Resume counts time from the answer', async () => {
+    const app = await launchAndStartTrip();
+    await app.store.dispatch(pauseTrip());
+    await resetLocationPermission(app);
+
+    await app.store.dispatch(resumeTrip());
+    await moveNorth(app.services, {speedMps: 5, durationS: 10});
+
+    expect((await stopAndReadTrip(app)).totalTimeS).toBe(10);
+  });
+});
 
 describe('with full storage', () => {
   test('Start tells the user and begins no trip', async () => {

@@ -7,7 +7,7 @@ import {buildSegmentUpsert} from '../../database/segmentRepository';
 import {buildTripRemoval} from '../../database/tripRepository';
 import {
   pauseRecording,
-  startNextSegment,
+  resumeRecording,
 } from '../../domain/recording/recording';
 import {MIN_TRIP_POINT_COUNT} from '../../domain/trip';
 import {
@@ -53,7 +53,6 @@ function requestRecordingUpgrades(): AppThunk {
 
 export function startTrip(): AppThunk {
   return async (dispatch, getState, {enqueueRecorderTask, clock, feedback}) => {
-    const timeMs = clock.getTimeMs();
     const hasStarted = await enqueueRecorderTask(async () => {
       if (
         selectRecording(getState()) ||
@@ -61,7 +60,9 @@ export function startTrip(): AppThunk {
       ) {
         return false;
       }
-      const {recording, statements} = dispatch(prepareNewTrip(timeMs));
+      const {recording, statements} = dispatch(
+        prepareNewTrip(clock.getTimeMs()),
+      );
       if (!(await dispatch(writeRecorderChange('command', statements)))) {
         return false;
       }
@@ -97,9 +98,8 @@ export function pauseTrip(notice: RecorderNotice | null = null): AppThunk {
 }
 
 export function resumeTrip(): AppThunk {
-  return (dispatch, getState, {enqueueRecorderTask, clock, feedback}) => {
-    const timeMs = clock.getTimeMs();
-    return enqueueRecorderTask(async () => {
+  return (dispatch, getState, {enqueueRecorderTask, clock, feedback}) =>
+    enqueueRecorderTask(async () => {
       const paused = selectRecording(getState());
       if (paused?.status !== 'paused') {
         return;
@@ -108,7 +108,7 @@ export function resumeTrip(): AppThunk {
         dispatch(noticeRaised('permissionRevoked'));
         return;
       }
-      const recording = startNextSegment(paused, timeMs);
+      const recording = resumeRecording(paused, clock.getTimeMs());
       const statements = [
         buildSegmentUpsert(paused.tripId, paused.segment),
         ...buildProgressStatements(recording),
@@ -118,7 +118,6 @@ export function resumeTrip(): AppThunk {
         feedback.playHaptic('impact');
       }
     });
-  };
 }
 
 /** Resolves with the id of the saved trip, or null when nothing was saved. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {relaunchTestApp} from '../../../test/launchTestApp';
+import {createTestServices, relaunchTestApp} from '../../../test/launchTestApp';
 import {
   launchAndStartTrip,
   readPoints,
@@ -12,7 +12,14 @@ import {
   selectRecording,
   selectRecordingStatistics,
 } from '../slices/recorderSlice';
-import {pauseTrip, resumeTrip, stopTrip} from './recorderCommands';
+import {createAppStore} from '../store';
+import {
+  pauseTrip,
+  recoverTrip,
+  resumeTrip,
+  startTrip,
+  stopTrip,
+} from './recorderCommands';
 
 describe('after a kill at 500 points', () => {
   let app;
@@ -59,6 +66,34 @@ test('two kills duplicate no point', async () => {
   const times = (await readPoints(thirdApp, trip.id)).map(point => point.t);
   expect(times).toEqual([...new Set(times)].sort());
   expect(trip.distanceM).toBeCloseTo(2000);
+});
+
+test('Resume records after the device clock was set back', async () => {
+  const killedApp = await launchAndStartTrip();
+  await moveNorth(killedApp.services, {speedMps: 10, durationS: 10});
+  const app = await relaunchTestApp(killedApp, -3_600_000);
+
+  await app.store.dispatch(resumeTrip());
+  app.services.clock.advanceTime(1000);
+  await moveNorth(app.services, {speedMps: 10, durationS: 10});
+
+  expect(await stopAndReadTrip(app)).toMatchObject({
+    pointCount: 22,
+    totalTimeS: 21,
+  });
+});
+
+test('Start during recovery offers the unfinished trip and begins no other', async () => {
+  const {sql} = (await launchAndStartTrip()).services;
+  const store = createAppStore(await createTestServices({sql}));
+
+  await Promise.all([
+    store.dispatch(recoverTrip()),
+    store.dispatch(startTrip()),
+  ]);
+
+  expect(selectRecorderNotice(store.getState())).toBe('interrupted');
+  expect(await sql.executeQuery('SELECT id FROM trips')).toHaveLength(1);
 });
 
 test('Finish discards a trip that was killed before its first fix', async () => {
