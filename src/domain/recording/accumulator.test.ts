@@ -186,6 +186,19 @@ describe('elevation', () => {
     ).toBe(0);
   });
 
+  test('counts a climb from the pressure before the first anchor', () => {
+    // 0 m and 30 m in the standard atmosphere.
+    const points = [{pressureHPa: 1013.25}, {pressureHPa: 1009.65}];
+
+    expect(computeStatistics(points).elevGainM).toBeCloseTo(30, 0);
+  });
+
+  test('gains nothing from the first anchor', () => {
+    const points = [{pressureHPa: 1000}, {altFusedM: 400, pressureHPa: 1000}];
+
+    expect(computeStatistics(points).elevGainM).toBe(0);
+  });
+
   test('reports the lowest and highest altitude', () => {
     const points = [120, null, -4, 310, 200].map(altFusedM => ({altFusedM}));
 

@@ -16,7 +16,7 @@ export const INITIAL_ALTITUDE_FUSION: AltitudeFusion = {
 };
 
 /** The standard atmosphere. Unlike CoreMotion's relative altitude, it survives a sensor restart. */
-function getBarometricAltitudeM(pressureHPa: number): number {
+export function getBarometricAltitudeM(pressureHPa: number): number {
   return 44330 * (1 - (pressureHPa / 1013.25) ** (1 / 5.255));
 }
 

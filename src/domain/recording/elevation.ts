@@ -1,10 +1,17 @@
 import type {Measurement} from '../trip';
+import {getBarometricAltitudeM} from './altitudeFusion';
 
 const MIN_CLIMB_M = 3;
 const GPS_SMOOTHING_TIME_CONSTANT_S = 30;
 
+interface AltitudeSample {
+  /** `pressure` is the barometric altitude before the first anchor. Only its changes are right. */
+  source: 'gps' | 'fused' | 'pressure';
+  altM: number;
+}
+
 interface Slope {
-  isBarometric: boolean;
+  source: AltitudeSample['source'];
   smoothedAltM: number;
   isClimbing: boolean;
   /** The peak so far while climbing, otherwise the valley so far. */
@@ -25,9 +32,21 @@ export const EMPTY_ELEVATION: Elevation = {
   maxAltM: null,
 };
 
+function findAltitudeSample({
+  altFusedM,
+  pressureHPa,
+}: Measurement): AltitudeSample | null {
+  if (altFusedM !== null) {
+    return {source: pressureHPa === null ? 'gps' : 'fused', altM: altFusedM};
+  }
+  return pressureHPa === null
+    ? null
+    : {source: 'pressure', altM: getBarometricAltitudeM(pressureHPa)};
+}
+
 function advanceSlope(slope: Slope, altM: number, intervalS: number): Slope {
-  const {isBarometric, isClimbing, extremeAltM} = slope;
-  const needsSmoothing = !isBarometric && intervalS > 0;
+  const {source, isClimbing, extremeAltM} = slope;
+  const needsSmoothing = source === 'gps' && intervalS > 0;
   const weight = needsSmoothing
     ? Math.min(1, intervalS / GPS_SMOOTHING_TIME_CONSTANT_S)
     : 1;
@@ -38,14 +57,14 @@ function advanceSlope(slope: Slope, altM: number, intervalS: number): Slope {
     : extremeAltM - smoothedAltM;
   if (progressM <= -MIN_CLIMB_M) {
     return {
-      isBarometric,
+      source,
       smoothedAltM,
       isClimbing: !isClimbing,
       extremeAltM: smoothedAltM,
     };
   }
   return {
-    isBarometric,
+    source,
     smoothedAltM,
     isClimbing,
     extremeAltM: progressM > 0 ? smoothedAltM : extremeAltM,
@@ -58,18 +77,23 @@ export function addElevationSample(
   point: Measurement,
   intervalS: number,
 ): Elevation {
-  const altM = point.altFusedM;
-  if (altM === null) {
+  const sample = findAltitudeSample(point);
+  if (sample === null) {
     return elevation;
   }
-  const minAltM = Math.min(elevation.minAltM ?? altM, altM);
-  const maxAltM = Math.max(elevation.maxAltM ?? altM, altM);
-  const isBarometric = point.pressureHPa !== null;
+  const {source, altM} = sample;
+  const isAbsolute = source !== 'pressure';
+  const minAltM = isAbsolute
+    ? Math.min(elevation.minAltM ?? altM, altM)
+    : elevation.minAltM;
+  const maxAltM = isAbsolute
+    ? Math.max(elevation.maxAltM ?? altM, altM)
+    : elevation.maxAltM;
 
-  // The step between GPS altitude and barometric altitude is not a climb.
-  if (elevation.slope?.isBarometric !== isBarometric) {
+  // The step from one source to another is not a climb.
+  if (elevation.slope?.source !== source) {
     const slope = {
-      isBarometric,
+      source,
       smoothedAltM: altM,
       isClimbing: false,
       extremeAltM: altM,

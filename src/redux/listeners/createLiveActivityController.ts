@@ -59,8 +59,8 @@ export function createLiveActivityController(
   }
 
   function sendThrottledUpdate(): void {
-    // The age is negative after the device clock has been set back.
-    const ageMs = Math.max(0, clock.getTimeMs() - lastUpdateAtMs);
+    // The difference is negative after the device clock has been set back.
+    const ageMs = Math.abs(clock.getTimeMs() - lastUpdateAtMs);
     if (ageMs >= UPDATE_INTERVAL_MS) {
       sendUpdate();
     } else {

@@ -100,6 +100,15 @@ describe('figures', () => {
     expect(app.services.liveActivity.callCounts.update).toBe(4);
   });
 
+  test('keeps updating after the device clock is set back', async () => {
+    await recordAt10Mps(5);
+    await advanceTime(-3_600_000);
+
+    await moveNorth(app.services, {northM: 60, speedMps: 20, durationS: 5});
+
+    expect(getContent().speed.value).toBe('72');
+  });
+
   test('shows a dash for the speed of a Poor fix', async () => {
     await recordAt10Mps(5);
     await advanceTime(1000);

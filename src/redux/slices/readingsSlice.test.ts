@@ -72,6 +72,15 @@ describe('live speed', () => {
 
     expect(selectLiveSpeedMps(store.getState())).toBe(8);
   });
+
+  test('follows the fixes after the device clock is set back', async () => {
+    await emitFix(services, {speedMps: 8});
+    services.clock.advanceTime(-3_600_000);
+
+    await emitFix(services, {speedMps: 2});
+
+    expect(selectLiveSpeedMps(store.getState())).toBe(2);
+  });
 });
 
 describe('live altitude', () => {

@@ -40,11 +40,12 @@ export const readingsSlice = createSlice({
     ) {
       const {fix, receivedAtMs} = action.payload;
       const previousFix = state.lastFix;
-      if (
-        previousFix &&
-        state.gpsStatus !== 'noFix' &&
-        fix.t <= previousFix.t
-      ) {
+      // A previous fix that lies in the future means that the device clock was set back.
+      const isOutOfOrder =
+        previousFix !== null &&
+        fix.t <= previousFix.t &&
+        previousFix.t - Math.max(fix.t, receivedAtMs) <= FIX_TIMEOUT_MS;
+      if (isOutOfOrder && state.gpsStatus !== 'noFix') {
         return;
       }
       const isCurrent = receivedAtMs - fix.t < FIX_TIMEOUT_MS;

@@ -107,6 +107,15 @@ test('ignores a fix 2 km off just before Stop', async () => {
   expect((await stopAndReadTrip(app)).distanceM).toBeCloseTo(140);
 });
 
+test('ignores a GPS altitude whose accuracy exceeds 50 m', async () => {
+  await moveNorth(services, {speedMps: 1, durationS: 1, altGpsM: 500});
+  services.clock.advanceTime(1000);
+
+  await emitFix(services, {altGpsM: 900, vAccM: 51});
+
+  expect((await stopAndReadTrip(app)).maxAltM).toBe(500);
+});
+
 describe('when the device clock is set back by an hour', () => {
   beforeEach(async () => {
     await moveNorth(services, {speedMps: 10, durationS: 10});

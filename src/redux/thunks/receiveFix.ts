@@ -3,11 +3,8 @@ import {
   buildFinishStatements,
   buildProgressStatements,
 } from '../../database/recordingRepository';
-import {
-  getFusedAltitudeM,
-  type AltitudeFusion,
-} from '../../domain/recording/altitudeFusion';
-import {normalizeFix, type Fix, type RawFix} from '../../domain/recording/fix';
+import {createMeasurement} from '../../domain/recording/createMeasurement';
+import {normalizeFix, type RawFix} from '../../domain/recording/fix';
 import {
   addMeasurement,
   updateClockOffset,
@@ -26,22 +23,6 @@ import {
 import {tripsChanged} from '../slices/tripsSlice';
 import type {AppThunk} from '../types';
 import {prepareNewTrip, writeRecorderChange} from './recorderWrites';
-
-function createMeasurement(fix: Fix, fusion: AltitudeFusion): TimedMeasurement {
-  const {t, lat, lon, hAccM, speedMps, courseDeg, altGpsM} = fix;
-  const altFusedM = getFusedAltitudeM(fusion, altGpsM);
-  return {
-    t,
-    lat,
-    lon,
-    hAccM,
-    speedMps,
-    courseDeg,
-    altGpsM,
-    altFusedM,
-    pressureHPa: fusion.pressureHPa,
-  };
-}
 
 /** Finishes `fullRecording` and starts a new trip with `measurement` as its first point. */
 function rollOverTrip(

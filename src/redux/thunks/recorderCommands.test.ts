@@ -1,4 +1,5 @@
 import {createFakeClock} from '../../../dev/fakes/createFakeClock';
+import {createFakePermissions} from '../../../dev/fakes/createFakePermissions';
 import {launchTestApp} from '../../../test/launchTestApp';
 import {
   launchAndStartTrip,
@@ -116,6 +117,15 @@ test.each([
     });
   },
 );
+
+test('Start asks for precise location while it is off', async () => {
+  const permissions = createFakePermissions();
+  permissions.setState({isLocationPrecise: false});
+
+  await launchAndStartTrip({permissions});
+
+  expect(permissions.calls).toEqual(['preciseLocation']);
+});
 
 describe('with a location prompt that stays open for a minute', () => {
   async function resetLocationPermission({

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {createTestServices, relaunchTestApp} from '../../../test/launchTestApp';
+import {
+  createTestServices,
+  launchTestApp,
+  relaunchTestApp,
+} from '../../../test/launchTestApp';
 import {
   launchAndStartTrip,
   readPoints,
@@ -94,6 +98,17 @@ test('Start during recovery offers the unfinished trip and begins no other', asy
 
   expect(selectRecorderNotice(store.getState())).toBe('interrupted');
   expect(await sql.executeQuery('SELECT id FROM trips')).toHaveLength(1);
+});
+
+test('tells the user when the unfinished trip cannot be read', async () => {
+  const {services, store} = await launchTestApp();
+  services.sql.setStorageFault('unavailable');
+
+  await store.dispatch(recoverTrip());
+
+  expect(selectToast(store.getState())).toEqual({
+    messageKey: 'recording.recoveryFailed',
+  });
 });
 
 test('Finish discards a trip that was killed before its first fix', async () => {
