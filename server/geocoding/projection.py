@@ -1,4 +1,4 @@
-"""Web Mercator. It preserves angles, so one scale factor converts short distances to metres."""
+"""Web Mercator. It preserves angles, so one scale factor converts short distances to meters."""
 
 import math
 

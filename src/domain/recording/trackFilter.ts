@@ -3,19 +3,16 @@ import type {IndexedPoint, Measurement} from '../trip';
 import {
   accumulatePoint,
   EMPTY_ACCUMULATOR,
-  MAX_DEVICE_SPEED_INTERVAL_S,
   type Accumulator,
 } from './accumulator';
 import {getIntervalS} from './distanceWindow';
 import {MAX_IMPLIED_SPEED_MPS} from './fix';
+import {getMaxStepM} from './getMaxStepM';
 
 export const MAX_ACCURACY_M = 50;
 // Below 1 s, because fixes at 1 Hz arrive with jitter.
 const MIN_INTERVAL_S = 0.9;
 const MIN_STEP_M = 5;
-// Sustained for longer than `MAX_DEVICE_SPEED_INTERVAL_S`, this exceeds an airliner's takeoff.
-const MAX_ACCELERATION_MPS2 = 3;
-const DEVICE_SPEED_MARGIN = 1.5;
 const MAX_CONSECUTIVE_JUMP_COUNT = 4;
 const MIN_OUTLIER_DISTANCE_M = 100;
 
@@ -77,38 +74,6 @@ function acceptMeasurement(
     segment: filter.segmentIndex,
   };
   return {filter: appendPoint(filter, point), point};
-}
-
-/** Movement that the device's own speed confirms is not a jump, as on a fast train. */
-function getConfirmedSpeedMps(from: Measurement, to: Measurement): number {
-  const fromSpeedMps = from.speedMps ?? to.speedMps ?? 0;
-  const toSpeedMps = to.speedMps ?? fromSpeedMps;
-  return DEVICE_SPEED_MARGIN * Math.min(fromSpeedMps, toSpeedMps);
-}
-
-/** Returns the highest mean speed that the device speeds allow across a gap without fixes. */
-function getReachableSpeedMps(from: Measurement, to: Measurement): number {
-  const intervalS = getIntervalS(from, to);
-  if (from.speedMps === null || intervalS <= MAX_DEVICE_SPEED_INTERVAL_S) {
-    return Infinity;
-  }
-  return (
-    Math.max(from.speedMps, to.speedMps ?? 0) +
-    (MAX_ACCELERATION_MPS2 * intervalS) / 2
-  );
-}
-
-/** A longer step is a jump. */
-function getMaxStepM(
-  from: Measurement,
-  to: Measurement,
-  maxImpliedSpeedMps: number,
-): number {
-  const maxSpeedMps = Math.max(
-    Math.min(maxImpliedSpeedMps, getReachableSpeedMps(from, to)),
-    getConfirmedSpeedMps(from, to),
-  );
-  return maxSpeedMps * getIntervalS(from, to);
 }
 
 /** Returns the point before the last one, unless the last one started its segment. */

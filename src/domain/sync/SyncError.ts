@@ -17,7 +17,7 @@ export type SyncErrorCode =
   /** A points asset does not have the documented format. */
   | 'invalidAsset'
   /** Sync was turned off, or the account's status changed, during the run. */
-  | 'cancelled';
+  | 'canceled';
 
 /** An expected failure, for which the engine has a specific response. */
 export class SyncError extends Error {

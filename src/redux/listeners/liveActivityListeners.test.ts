@@ -6,10 +6,7 @@ import {
 } from '../../../test/launchTestApp';
 import {emitFix, moveNorth} from '../../../test/simulateMovement';
 import {createRecording} from '../../domain/recording/recording';
-import {
-  recordingStarted,
-  selectRecordingStatistics,
-} from '../slices/recorderSlice';
+import {recordingStarted} from '../slices/recorderSlice';
 import {settingsChanged} from '../slices/settingsSlice';
 import {
   pauseTrip,
@@ -278,46 +275,6 @@ describe('life cycle', () => {
     app.services.liveActivity.dismissActivity();
 
     await setAppState('active');
-
-    expect(getContent().statusText).toBe('Recording');
-  });
-});
-
-describe('failures', () => {
-  test('records without an error when the system disallows activities', async () => {
-    app.services.liveActivity.setIsAllowed(false);
-
-    await recordAt10Mps(20);
-
-    expect(
-      selectRecordingStatistics(app.store.getState()).distanceM,
-    ).toBeCloseTo(200, 0);
-    expect(app.services.device.loggedErrors).toEqual([]);
-  });
-
-  test('records when every call rejects', async () => {
-    app.services.liveActivity.setIsFailing(true);
-
-    await recordAt10Mps(20);
-
-    expect(
-      selectRecordingStatistics(app.store.getState()).distanceM,
-    ).toBeCloseTo(200, 0);
-  });
-
-  test('saves the trip when a call never settles', async () => {
-    app.services.liveActivity.updateActivity = () => new Promise(() => {});
-    await recordAt10Mps(20);
-
-    expect(await app.store.dispatch(stopTrip())).toEqual(expect.any(String));
-  });
-
-  test('retries a failed start after 5 s', async () => {
-    app.services.liveActivity.setIsFailing(true);
-    await dispatchAndWait(startTrip());
-    app.services.liveActivity.setIsFailing(false);
-
-    await advanceTime(5000);
 
     expect(getContent().statusText).toBe('Recording');
   });

@@ -23,7 +23,7 @@ interface SyncState {
   isThrottled: boolean;
   stopReason: SyncStopReason | null;
   isSignedOut: boolean;
-  /** Counts account notifications. A run is cancelled when it changes. */
+  /** Counts account notifications. A run is canceled when it changes. */
   accountRevision: number;
   /** True when iCloud holds records from a newer release. */
   needsAppUpdate: boolean;

@@ -7,7 +7,7 @@ export interface SyncRun extends Pick<Services, 'sql' | 'logError'> {
   accountId: string;
   zone: SyncZone;
   assetFiles: AssetFiles;
-  throwIfCancelled(): void;
+  throwIfCanceled(): void;
   reportProgress(progress: SyncProgress): void;
   reportTripsChange(): void;
 }

@@ -29,12 +29,12 @@ export function createSyncRun(): AppThunk<Promise<SyncRun>> {
   return async (dispatch, getState, {syncStore, sql, clock, logError}) => {
     const {accountRevision} = selectSync(getState());
 
-    function throwIfCancelled(): void {
+    function throwIfCanceled(): void {
       if (
         !selectSettings(getState()).syncEnabled ||
         selectSync(getState()).accountRevision !== accountRevision
       ) {
-        throw new SyncError('cancelled', 'syncEnabled or the account changed');
+        throw new SyncError('canceled', 'syncEnabled or the account changed');
       }
     }
 
@@ -42,12 +42,12 @@ export function createSyncRun(): AppThunk<Promise<SyncRun>> {
       startRequest: () => Promise<Result>,
       timeoutMs = REQUEST_TIMEOUT_MS,
     ): Promise<Result> {
-      throwIfCancelled();
+      throwIfCanceled();
       try {
         return await applyTimeout(startRequest(), timeoutMs, clock);
       } finally {
         // Neither a result nor an error may be used if it could be another account's.
-        throwIfCancelled();
+        throwIfCanceled();
       }
     }
 
@@ -85,7 +85,7 @@ export function createSyncRun(): AppThunk<Promise<SyncRun>> {
             ASSET_TIMEOUT_MS,
           ),
       },
-      throwIfCancelled,
+      throwIfCanceled,
       reportProgress: progress => dispatch(syncProgressed(progress)),
       reportTripsChange: () => dispatch(tripsChanged({needsUpload: false})),
     };

@@ -41,13 +41,13 @@ async function readLines(
 }
 
 async function storeAsset(
-  {sql, assetFiles, throwIfCancelled}: SyncRun,
+  {sql, assetFiles, throwIfCanceled}: SyncRun,
   {tripId, remote}: PendingDownload,
   assetPath: string,
 ): Promise<void> {
   let pointCount = 0;
   await readLines(assetFiles, assetPath, async line => {
-    throwIfCancelled();
+    throwIfCanceled();
     const {segments, points} = decodeAssetPage(line, tripId, pointCount);
     pointCount += points.length;
     await sql.executeBatch([

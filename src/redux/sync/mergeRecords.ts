@@ -50,7 +50,7 @@ async function mergeRecord(
 export async function mergeRecords(run: SyncRun): Promise<PendingDownload[]> {
   const downloads: PendingDownload[] = [];
   for (const record of await listFetchedRecords(run.sql)) {
-    run.throwIfCancelled();
+    run.throwIfCanceled();
     const download = await mergeRecord(run, record);
     if (download) {
       downloads.push(download);

@@ -29,7 +29,7 @@ export function stopSync(stopReason: SyncStopReason): AppThunk<void> {
 function handleRunError(error: unknown): AppThunk {
   return async (dispatch, _getState, {sql, logError}) => {
     const code = getSyncErrorCode(error);
-    if (code === 'cancelled') {
+    if (code === 'canceled') {
       return;
     }
     if (code === 'accountChanged' || code === 'dataDeleted') {

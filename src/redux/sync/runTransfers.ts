@@ -18,7 +18,7 @@ export async function runTransfers<Transfer>(
   const errors: unknown[] = [];
   const totalCount = transfers.length;
   for (const [completedCount, transfer] of transfers.entries()) {
-    run.throwIfCancelled();
+    run.throwIfCanceled();
     run.reportProgress({direction, completedCount, totalCount});
     try {
       await transferTrip(run, transfer);

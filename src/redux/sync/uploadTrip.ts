@@ -12,13 +12,13 @@ import type {SyncRun} from './SyncRun';
 
 /** Resolves with the number of points written. */
 async function writeAsset(
-  {sql, assetFiles, throwIfCancelled}: SyncRun,
+  {sql, assetFiles, throwIfCanceled}: SyncRun,
   tripId: string,
   assetPath: string,
 ): Promise<number> {
   let pointCount = 0;
   function appendPage(page: AssetPage): Promise<void> {
-    throwIfCancelled();
+    throwIfCanceled();
     pointCount += page.points.length;
     return assetFiles.appendText(assetPath, encodeAssetPage(page));
   }

@@ -10,7 +10,7 @@ import {
 import {settingsLoaded} from '../slices/settingsSlice';
 import type {AppThunk} from '../types';
 import {refreshDeviceState} from './deviceThunks';
-import {recoverTrip} from './recorderCommands';
+import {recoverTrip} from './recoverTrip';
 
 function loadSettings(): AppThunk {
   return async (

@@ -1,7 +1,6 @@
 import {
   buildFinishStatements,
   buildProgressStatements,
-  loadUnfinishedRecording,
 } from '../../database/recordingRepository';
 import {buildSegmentUpsert} from '../../database/segmentRepository';
 import {buildTripRemoval} from '../../database/tripRepository';
@@ -18,7 +17,6 @@ import {toastShown} from '../slices/interfaceSlice';
 import {
   noticeRaised,
   recordingPaused,
-  recordingRecovered,
   recordingResumed,
   recordingStarted,
   recordingStopped,
@@ -146,20 +144,4 @@ export function stopTrip(): AppThunk<Promise<string | null>> {
       return recording.tripId;
     });
   };
-}
-
-/** Offers Resume or Finish for a trip that was unfinished when the app last closed. */
-export function recoverTrip(): AppThunk {
-  return (dispatch, _getState, {enqueueRecorderTask, sql, logError}) =>
-    enqueueRecorderTask(async () => {
-      try {
-        const recording = await loadUnfinishedRecording(sql);
-        if (recording) {
-          dispatch(recordingRecovered(recording));
-        }
-      } catch (error) {
-        logError('recovering the unfinished trip failed', error);
-        dispatch(toastShown('recording.recoveryFailed'));
-      }
-    });
 }

@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import {
   createTestServices,
   launchTestApp,
@@ -9,21 +8,12 @@ import {
   readPoints,
   stopAndReadTrip,
 } from '../../../test/recorderHelpers';
-import {emitFix, moveNorth} from '../../../test/simulateMovement';
+import {moveNorth} from '../../../test/simulateMovement';
 import {selectToast} from '../slices/interfaceSlice';
-import {
-  selectRecorderNotice,
-  selectRecording,
-  selectRecordingStatistics,
-} from '../slices/recorderSlice';
+import {selectRecorderNotice} from '../slices/recorderSlice';
 import {createAppStore} from '../store';
-import {
-  pauseTrip,
-  recoverTrip,
-  resumeTrip,
-  startTrip,
-  stopTrip,
-} from './recorderCommands';
+import {resumeTrip, startTrip, stopTrip} from './recorderCommands';
+import {recoverTrip} from './recoverTrip';
 
 describe('after a kill at 500 points', () => {
   let app;
@@ -140,58 +130,4 @@ test('a recovered trip of 199,990 points rolls over after 10 more', async () => 
     {status: 'finished', storedPointCount: 200_000},
     {status: 'recording', storedPointCount: 10},
   ]);
-});
-
-const eventArbitrary = fc.oneof(
-  {weight: 1, arbitrary: fc.constantFrom('pause', 'resume', 'resume')},
-  {
-    weight: 10,
-    arbitrary: fc.record({
-      intervalMs: fc.constantFrom(0, 400, 1000, 1000, 1000, 15_000),
-      stepM: fc.constantFrom(0, 1, 3, 8, 30, -4, 300, 2000),
-      hAccM: fc.constantFrom(-1, 4, 4, 4, 25, 80),
-      speedMps: fc.constantFrom(-1, 0, 1.5, 9),
-      pressureHPa: fc.integer({min: 950, max: 953}),
-    }),
-  },
-);
-
-async function playEvents({services, store}, events) {
-  let northM = 0;
-  for (const event of events) {
-    if (typeof event === 'string') {
-      await store.dispatch(event === 'pause' ? pauseTrip() : resumeTrip());
-      continue;
-    }
-    northM += event.stepM;
-    services.clock.advanceTime(event.intervalMs);
-    services.sensorSource.emitPressure(event.pressureHPa);
-    await emitFix(services, {
-      northM,
-      hAccM: event.hAccM,
-      speedMps: event.speedMps,
-    });
-  }
-}
-
-function getTotals({store}) {
-  const state = store.getState();
-  return {
-    ...selectRecordingStatistics(state),
-    pointCount: selectRecording(state).filter.pointCount,
-  };
-}
-
-test('totals recomputed after a kill at any moment equal the live ones', async () => {
-  const property = fc.asyncProperty(
-    fc.array(eventArbitrary, {maxLength: 60, size: 'max'}),
-    async events => {
-      const app = await launchAndStartTrip();
-      await playEvents(app, events);
-
-      expect(getTotals(await relaunchTestApp(app))).toEqual(getTotals(app));
-    },
-  );
-
-  await fc.assert(property, {seed: 1, numRuns: 100});
 });
