@@ -17,7 +17,7 @@ import {useSetting} from '../hooks/useSetting';
 import {LANGUAGE_NAMES} from '../i18n/languageNames';
 import {useAppDispatch} from '../redux/hooks';
 import {exportAllTrips} from '../redux/thunks/gpxExportThunks';
-import {SCREEN_MARGIN} from '../theme/metrics';
+import {HEADER_CURVE_DEPTH, SCREEN_MARGIN} from '../theme/metrics';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -29,6 +29,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <>
       <ScreenHeader
+        isOverContent
         icon={Settings}
         title={t('common.tabs.Settings')}
         description={t('settings.description')}
@@ -77,5 +78,9 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {padding: SCREEN_MARGIN, paddingTop: 8, gap: 12},
+  content: {
+    padding: SCREEN_MARGIN,
+    paddingTop: HEADER_CURVE_DEPTH + 8,
+    gap: 12,
+  },
 });

@@ -6,3 +6,4 @@ export const PILL_RADIUS = 999;
 export const BUTTON_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.65;
+export const HEADER_CURVE_DEPTH = 22;

@@ -20,22 +20,27 @@ export function CurvedBackground({
   const gradientId = useId();
   return (
     <View style={styles.container}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.15" stopColor={colors[`${gradient}Top`]} />
-            <Stop offset="1" stopColor={colors[`${gradient}Bottom`]} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <View style={styles.body}>
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0.15" stopColor={colors[`${gradient}Top`]} />
+              <Stop offset="1" stopColor={colors[`${gradient}Bottom`]} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
       <Svg
         width="100%"
         height={curveDepth}
-        viewBox="0 0 100 21"
+        viewBox="0 0 100 22"
         preserveAspectRatio="none"
-        style={styles.corners}>
-        <Path d="M0 0 Q50 40 100 0 V21 H0 Z" fill={colors.background} />
+        style={styles.curve}>
+        <Path
+          d="M0 0 V1 Q50 42 100 1 V0 Z"
+          fill={colors[`${gradient}Bottom`]}
+        />
       </Svg>
     </View>
   );
@@ -43,6 +48,7 @@ export function CurvedBackground({
 
 const styles = StyleSheet.create({
   container: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-  // The overhang hides the gradient's antialiased last row.
-  corners: {position: 'absolute', bottom: -1},
+  body: {flex: 1},
+  // The overlap hides the antialiased seam between the two parts.
+  curve: {marginTop: -1},
 });

@@ -4,7 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SCREEN_MARGIN} from '../../theme/metrics';
+import {HEADER_CURVE_DEPTH, SCREEN_MARGIN} from '../../theme/metrics';
 import {useColors} from '../../theme/useColors';
 import {AppText} from './AppText';
 import {CurvedBackground} from './CurvedBackground';
@@ -16,6 +16,8 @@ interface ScreenHeaderProps {
   icon?: LucideIcon;
   onBack?: () => void;
   accessory?: ReactNode;
+  /** Lets the next view scroll beneath the curve. That view needs `HEADER_CURVE_DEPTH` of top padding. */
+  isOverContent?: boolean;
 }
 
 export function ScreenHeader({
@@ -24,13 +26,19 @@ export function ScreenHeader({
   icon: Icon,
   onBack,
   accessory,
+  isOverContent,
 }: ScreenHeaderProps): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, {paddingTop: insets.top + 4}]}>
-      <CurvedBackground curveDepth={22} />
+    <View
+      style={[
+        styles.header,
+        isOverContent && styles.overContent,
+        {paddingTop: insets.top + 4},
+      ]}>
+      <CurvedBackground curveDepth={HEADER_CURVE_DEPTH} />
       {onBack && (
         <View style={styles.back}>
           <IconButton
@@ -70,6 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
+  overContent: {marginBottom: -HEADER_CURVE_DEPTH, zIndex: 1},
   back: {marginLeft: -12, marginRight: -8},
   text: {flex: 1},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 8},

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useGoBack} from '../../hooks/useGoBack';
-import {SCREEN_MARGIN} from '../../theme/metrics';
+import {HEADER_CURVE_DEPTH, SCREEN_MARGIN} from '../../theme/metrics';
 import {ScreenHeader} from '../common/ScreenHeader';
 
 interface PageLayoutProps {
@@ -21,7 +21,12 @@ export function PageLayout({
   const goBack = useGoBack();
   return (
     <>
-      <ScreenHeader title={title} description={description} onBack={goBack} />
+      <ScreenHeader
+        isOverContent
+        title={title}
+        description={description}
+        onBack={goBack}
+      />
       <ScrollView
         contentContainerStyle={[
           styles.content,
@@ -34,5 +39,9 @@ export function PageLayout({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, gap: 12},
+  content: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: HEADER_CURVE_DEPTH + 12,
+    gap: 12,
+  },
 });

@@ -13,13 +13,13 @@ export function UnitSettings(): ReactElement {
   return (
     <SettingsSection title={t('settings.units.title')}>
       <ChoiceRow
-        title={t('settings.units.speed')}
+        title={t('common.statistics.speed')}
         settingName="speedUnit"
         options={SPEED_UNITS}
         formatOption={unit => t(`common.units.${unit}`)}
       />
       <SettingRow
-        title={t('settings.units.distance')}
+        title={t('common.statistics.distance')}
         description={t('settings.units.distanceDescription')}>
         <AppText color="textMuted">
           {t(`settings.units.${getDistanceUnit(speedUnit)}`)}
