@@ -16,7 +16,7 @@ export type RecorderNotice =
 interface RecorderState {
   recording: Recording | null;
   notice: RecorderNotice | null;
-  /** True from a failed write until the next successful one. */
+  /** True from a failed write of a point until the next successful one, or a pause. */
   isWriteFailing: boolean;
 }
 
@@ -49,6 +49,7 @@ export const recorderSlice = createSlice({
     ) {
       state.recording = action.payload.recording;
       state.notice = action.payload.notice ?? state.notice;
+      state.isWriteFailing = false;
     },
     recordingRecovered(state, action: PayloadAction<Recording>) {
       state.recording = action.payload;
@@ -59,6 +60,10 @@ export const recorderSlice = createSlice({
       action: PayloadAction<{recording: Recording; point: TrackPoint}>,
     ) {
       state.recording = action.payload.recording;
+      // The notice of a failed Stop stays until the user dismisses it.
+      if (state.isWriteFailing) {
+        state.notice = null;
+      }
       state.isWriteFailing = false;
     },
     measurementRejected(state, action: PayloadAction<Recording>) {

@@ -6,9 +6,11 @@ import {
 import {emitFix, moveNorth} from '../../../test/simulateMovement';
 import {
   noticeDismissed,
+  selectIsWriteFailing,
   selectRecorderNotice,
   selectRecordingStatistics,
 } from '../slices/recorderSlice';
+import {pauseTrip} from './recorderCommands';
 
 // 2 km east of the test track.
 const WRONG_LON = 9.0264;
@@ -160,6 +162,20 @@ describe('when storage fills up', () => {
     expect(
       selectRecordingStatistics(app.store.getState()).distanceM,
     ).toBeCloseTo(100);
+  });
+
+  test('withdraws the notice once a point is stored again', async () => {
+    services.sql.setStorageFault('none');
+
+    await moveNorth(services, {northM: 150, speedMps: 10, durationS: 1});
+
+    expect(selectRecorderNotice(app.store.getState())).toBeNull();
+  });
+
+  test('does not warn of lost points while paused', async () => {
+    await app.store.dispatch(pauseTrip());
+
+    expect(selectIsWriteFailing(app.store.getState())).toBe(false);
   });
 
   test('continues by itself once there is space', async () => {
