@@ -1,4 +1,5 @@
 import {selectIsInForeground} from '../slices/deviceSlice';
+import {selectRunningTransfer} from '../slices/gpxTransferSlice';
 import {launchCompleted} from '../slices/interfaceSlice';
 import {selectUndoableTripIds, undoExpired} from '../slices/tripDeletionSlice';
 import {
@@ -27,9 +28,12 @@ export function addTripDeletionListeners(startListening: StartListening): void {
       cancelActiveListeners();
       const tripIds = selectUndoableTripIds(getState());
       if (tripIds.length > 0) {
-        // Undo also ends in the background, where iOS may suspend and then terminate the app.
+        // Undo also ends in the background, where iOS may suspend and then terminate the app,
+        // and with an import, which may add a copy of a hidden trip.
         await condition(
-          (_nextAction, state) => !selectIsInForeground(state),
+          (_nextAction, state) =>
+            !selectIsInForeground(state) ||
+            selectRunningTransfer(state)?.status === 'importing',
           UNDO_TIMEOUT_MS,
         );
         dispatch(undoExpired());

@@ -24,9 +24,11 @@ import {
   selectRunningTransfer,
   transferCancelRequested,
 } from '../slices/gpxTransferSlice';
+import {selectUndoableTripIds} from '../slices/tripDeletionSlice';
 import {pickGpxFiles} from './gpxImportThunks';
 import {startTrip, stopTrip} from './recorderCommands';
 import {renameTrip} from './renameTrip';
+import {deleteTrip, restoreTrips} from './tripDeletionThunks';
 
 const ROUTE =
   '<rte><name>Plan</name><rtept lat="47" lon="9"/><rtept lat="47.01" lon="9"/></rte>';
@@ -125,6 +127,19 @@ describe('duplicates', () => {
     );
 
     expect(await listTripNames(app)).toEqual(['Ride', 'Ride']);
+  });
+
+  test('leaves one copy when Undo follows the import of a deleted trip', async () => {
+    const app = await launchTestApp();
+    const {importedTripIds} = await importGpx(app, buildGpx());
+    await app.store.dispatch(deleteTrip(importedTripIds[0]));
+    await importGpx(app, buildGpx());
+
+    await app.store.dispatch(
+      restoreTrips(selectUndoableTripIds(app.store.getState())),
+    );
+
+    expect(await listTripNames(app)).toEqual(['Ride']);
   });
 
   test('imports a deleted trip again', async () => {

@@ -81,6 +81,15 @@ test.each<TrackCase>([
   },
 );
 
+test('imports times without a zone as UTC', async () => {
+  const segment = buildGpxSegment().replace(/Z</g, '<');
+
+  expect(await importTrack(segment)).toMatchObject({
+    startedAt: '2026-06-01T08:00:00.000Z',
+    distanceM: expect.closeTo(1000),
+  });
+});
+
 test('keeps the elevation of a track without times', async () => {
   const trip = await importTrack(
     buildGpxSegment(index => ({
