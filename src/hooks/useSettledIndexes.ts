@@ -1,4 +1,5 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useRef} from 'react';
+import {useDebouncedState} from './useDebouncedState';
 
 const SETTLE_DELAY_MS = 200;
 
@@ -15,18 +16,16 @@ interface SettledIndexes {
 
 /** Pass both callbacks to a list. Nothing re-renders while it scrolls. */
 export function useSettledIndexes(): SettledIndexes {
-  const [settledIndexes, setSettledIndexes] = useState<ItemIndex[]>([]);
+  const [settledIndexes, setSettledIndexes] = useDebouncedState<ItemIndex[]>(
+    [],
+    SETTLE_DELAY_MS,
+  );
   const visibleIndexesRef = useRef(settledIndexes);
-  const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const restartTimeout = useCallback(() => {
-    clearTimeout(timeoutRef.current);
-    timeoutRef.current = setTimeout(
-      () => setSettledIndexes(visibleIndexesRef.current),
-      SETTLE_DELAY_MS,
-    );
-  }, []);
-  useEffect(() => () => clearTimeout(timeoutRef.current), []);
+  const restartTimeout = useCallback(
+    () => setSettledIndexes(visibleIndexesRef.current),
+    [setSettledIndexes],
+  );
 
   const onViewableItemsChanged: SettledIndexes['onViewableItemsChanged'] =
     useCallback(

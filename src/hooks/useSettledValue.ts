@@ -1,6 +1,6 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
 import {useAnimatedReaction, type DerivedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {useDebouncedState} from './useDebouncedState';
 
 const SETTLE_DELAY_MS = 100;
 
@@ -8,21 +8,13 @@ const SETTLE_DELAY_MS = 100;
 export function useSettledValue<Value extends object>(
   source: DerivedValue<Value>,
 ): Value | null {
-  const [settledValue, setSettledValue] = useState<Value | null>(null);
-  const timeoutIdRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  const restartTimer = useCallback((value: Value) => {
-    clearTimeout(timeoutIdRef.current);
-    timeoutIdRef.current = setTimeout(
-      () => setSettledValue(value),
-      SETTLE_DELAY_MS,
-    );
-  }, []);
+  const [settledValue, setSettledValue] = useDebouncedState<Value | null>(
+    null,
+    SETTLE_DELAY_MS,
+  );
   useAnimatedReaction(
     () => source.value,
-    value => scheduleOnRN(restartTimer, value),
+    value => scheduleOnRN(setSettledValue, value),
   );
-  useEffect(() => () => clearTimeout(timeoutIdRef.current), []);
-
   return settledValue;
 }

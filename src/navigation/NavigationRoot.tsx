@@ -8,6 +8,7 @@ import {useEffect, useMemo, type ReactElement} from 'react';
 import {GpxTransferSheet} from '../components/gpx/GpxTransferSheet';
 import {RecorderNoticeSheet} from '../components/recording/RecorderNoticeSheet';
 import type {ScreenName} from '../domain/screenName';
+import {useToastExpiry} from '../hooks/useToastExpiry';
 import {useAppDispatch} from '../redux/hooks';
 import {screenFocused} from '../redux/slices/interfaceSlice';
 import {useColors} from '../theme/useColors';
@@ -21,6 +22,7 @@ export function NavigationRoot(): ReactElement {
     () => ({...DefaultTheme, colors: {...DefaultTheme.colors, background}}),
     [background],
   );
+  useToastExpiry();
 
   // After a render error no screen is mounted, so none needs a sensor.
   useEffect(

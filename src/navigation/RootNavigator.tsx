@@ -9,23 +9,31 @@ import {PermissionsScreen} from '../screens/PermissionsScreen';
 import {PrivacyScreen} from '../screens/PrivacyScreen';
 import {TripDetailScreen} from '../screens/TripDetailScreen';
 import type {RootRoutes} from './routes';
+import {StackScreenLayout} from './StackScreenLayout';
 import {TabNavigator} from './TabNavigator';
-import {ToastLayout} from './ToastLayout';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 function renderScreenLayout({
+  route,
   children,
 }: {
+  route: {name: string};
   children: ReactElement;
 }): ReactElement {
-  return <ToastLayout hasTabBar={false}>{children}</ToastLayout>;
+  return (
+    <StackScreenLayout hasTabBar={route.name === 'Tabs'}>
+      {children}
+    </StackScreenLayout>
+  );
 }
 
 export function RootNavigator(): ReactElement {
   const [hasCompletedFirstLaunch] = useSetting('hasCompletedFirstLaunch');
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{headerShown: false}}>
       {hasCompletedFirstLaunch ? (
         <Stack.Screen
           name="Tabs"
@@ -35,23 +43,21 @@ export function RootNavigator(): ReactElement {
       ) : (
         <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />
       )}
-      <Stack.Group screenLayout={renderScreenLayout}>
-        {/* From iOS 26 the back swipe starts anywhere by default, which would capture chart drags. */}
-        <Stack.Screen
-          name="TripDetail"
-          component={TripDetailScreen}
-          options={{fullScreenGestureEnabled: false}}
-        />
-        <Stack.Screen
-          name="HeadUpDisplay"
-          component={HeadUpDisplayScreen}
-          options={{animation: 'fade', autoHideHomeIndicator: true}}
-        />
-        <Stack.Screen name="Language" component={LanguageScreen} />
-        <Stack.Screen name="Permissions" component={PermissionsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-      </Stack.Group>
+      {/* From iOS 26 the back swipe starts anywhere by default, which would capture chart drags. */}
+      <Stack.Screen
+        name="TripDetail"
+        component={TripDetailScreen}
+        options={{fullScreenGestureEnabled: false}}
+      />
+      <Stack.Screen
+        name="HeadUpDisplay"
+        component={HeadUpDisplayScreen}
+        options={{animation: 'fade', autoHideHomeIndicator: true}}
+      />
+      <Stack.Screen name="Language" component={LanguageScreen} />
+      <Stack.Screen name="Permissions" component={PermissionsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

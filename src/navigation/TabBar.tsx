@@ -69,6 +69,6 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: {flexDirection: 'row', borderTopWidth: 1},
+  tabs: {flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: 4},
   tab: {flex: 1, alignItems: 'center', paddingTop: 7, paddingBottom: 2, gap: 1},
 });

@@ -46,7 +46,7 @@ export function FirstLaunchScreen(): ReactElement {
               style={styles.name}>
               {t('common.appName')}
             </AppText>
-            <AppText color="onDark" align="center">
+            <AppText color="onDark" align="center" maxFontSizeMultiplier={1.3}>
               {t('launch.tagline')}
             </AppText>
           </View>

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 12,
     paddingVertical: 8,
+    gap: 8,
   },
   close: {marginLeft: 'auto'},
 });

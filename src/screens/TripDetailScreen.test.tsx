@@ -7,7 +7,7 @@ import {StatisticsSheet} from '../components/tripDetail/StatisticsSheet';
 
 async function stepSpeedChart() {
   fireEvent(
-    screen.getByRole('slider', {name: 'Speed'}),
+    screen.getByRole('adjustable', {name: 'Speed'}),
     'accessibilityAction',
     {
       nativeEvent: {actionName: 'increment'},
@@ -63,7 +63,7 @@ test('shows elevation but no speeds or replay for a track without times', async 
   await renderTripDetail({pointOverrides: {t: null, speedMps: null}});
 
   expect(screen.getByLabelText('Average: —')).toBeOnTheScreen();
-  expect(screen.getByRole('slider')).toHaveAccessibleName('Elevation');
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName('Elevation');
   expect(screen.queryByRole('button', {name: 'Replay'})).toBeNull();
 });
 
@@ -141,7 +141,7 @@ test('keeps the typed name for another attempt after a failed save', async () =>
   await typeName('Lakeside');
   sql.setStorageFault('full');
   await pressControl('button', 'Save');
-  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
   sql.setStorageFault('none');
 
   await pressAndWaitForSheet('Save');

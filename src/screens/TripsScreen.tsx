@@ -1,16 +1,26 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {TripListMessage} from '../components/trips/TripListMessage';
 import {TripListSkeleton} from '../components/trips/TripListSkeleton';
 import {TripListView} from '../components/trips/TripListView';
 import {TripSearchField} from '../components/trips/TripSearchField';
 import {TripsHeader} from '../components/trips/TripsHeader';
 import {useTripList} from '../hooks/useTripList';
+import {useAppSelector} from '../redux/hooks';
+import {selectImportReport} from '../redux/slices/gpxTransferSlice';
 
 export function TripsScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const {result, loadNextPage, reloadList} = useTripList(searchText.trim());
   const list = result.status === 'loaded' ? result.data : null;
   const hasTrips = list !== null && list.totals.tripCount > 0;
+  const importReport = useAppSelector(selectImportReport);
+
+  // An earlier search would hide the imported trips.
+  useEffect(() => {
+    if (importReport) {
+      setSearchText('');
+    }
+  }, [importReport]);
 
   function renderContent(): ReactElement {
     if (result.status === 'loading') {

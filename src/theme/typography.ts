@@ -27,6 +27,9 @@ export const TEXT_STYLES = {
   footnote: {fontFamily: FONTS.bold, fontSize: 11, lineHeight: 15},
 } satisfies Record<string, TextStyle>;
 
+/** For text that shrinks to fit: iOS does not shrink a set line height, and then reduces the font to 4 points. */
+export const FONT_LINE_HEIGHT: TextStyle = {lineHeight: undefined};
+
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Text follows Dynamic Type up to these factors. Text that is already large grows less. */

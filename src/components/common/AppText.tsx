@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Text, type TextProps} from 'react-native';
 import type {ColorName} from '../../theme/colors';
 import {
+  FONT_LINE_HEIGHT,
   MAX_FONT_SCALES,
   TEXT_STYLES,
   type TextVariant,
@@ -29,6 +30,7 @@ export function AppText({
         TEXT_STYLES[variant],
         {color: colors[color], textAlign: align},
         style,
+        textProps.adjustsFontSizeToFit && FONT_LINE_HEIGHT,
       ]}
       {...textProps}
     />

@@ -24,7 +24,10 @@ export function SensorReading({
       style={styles.reading}>
       <Icon size={24} color={colors.onDark} />
       <View style={styles.text}>
-        <AppText variant="label" color="onDarkMuted">
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={1.2}
+          color="onDarkMuted">
           {label}
         </AppText>
         <AppText

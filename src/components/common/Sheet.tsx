@@ -11,16 +11,18 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsSettled} from '../../hooks/useIsSettled';
 import {SCREEN_MARGIN} from '../../theme/metrics';
-import {useColors} from '../../theme/useColors';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
+import {DoubleTapShield} from './DoubleTapShield';
 import {SheetBackground} from './SheetBackground';
+import {SheetGrabber} from './SheetGrabber';
 
-// Shorter than the double-tap guard, at whose end a hidden sheet unmounts.
+// Shorter than the delay of `useIsSettled`, after which a hidden sheet unmounts.
 const ANIMATION_CONFIG = {duration: 250};
 
 interface SheetProps {
@@ -58,12 +60,12 @@ function renderStaticBackdrop(props: BottomSheetBackdropProps): ReactElement {
 /** A modal bottom sheet for confirmations, notices and short forms. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const {isVisible, onDismiss} = props;
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const isSettled = useDoubleTapGuard(isVisible);
+  const isSettled = useIsSettled(isVisible);
   // The portal host renders its nodes as an array, so without a key two sheets would share state.
   const portalKey = useId();
+  useAnnouncement(isVisible && isSettled ? props.title : null);
 
   // bottom-sheet reports a close through the callback that it had when the animation began.
   const onDismissRef = useRef(onDismiss);
@@ -73,6 +75,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   useEffect(() => {
     if (isVisible) {
+      Keyboard.dismiss();
       sheetRef.current?.snapToIndex(0);
     } else {
       sheetRef.current?.close();
@@ -96,7 +99,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
         role="dialog"
         aria-modal
         onAccessibilityEscape={onDismiss}
-        style={[StyleSheet.absoluteFill, !isSettled && styles.inactive]}>
+        style={StyleSheet.absoluteFill}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -106,10 +109,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
           keyboardBlurBehavior="restore"
           backdropComponent={onDismiss ? renderBackdrop : renderStaticBackdrop}
           backgroundComponent={SheetBackground}
-          handleIndicatorStyle={[
-            styles.handle,
-            {backgroundColor: colors.border},
-          ]}
+          handleComponent={SheetGrabber}
           onClose={() => onDismissRef.current?.()}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, {paddingBottom: insets.bottom + 16}]}>
@@ -128,14 +128,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        <DoubleTapShield mode={isVisible} />
       </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  inactive: {pointerEvents: 'box-only'},
-  handle: {width: 36, height: 5},
   content: {paddingHorizontal: SCREEN_MARGIN, gap: 10},
   text: {gap: 6, paddingBottom: 8},
 });

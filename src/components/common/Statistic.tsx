@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {Quantity} from '../../i18n/createFormatter';
+import {FONT_LINE_HEIGHT} from '../../theme/typography';
 import {AppText} from './AppText';
 
 interface StatisticProps {
@@ -34,6 +35,7 @@ export function Statistic({
         {quantity.value}
         <AppText
           variant="captionStrong"
+          style={FONT_LINE_HEIGHT}
           color="textMuted"
           maxFontSizeMultiplier={1.25}>
           {` ${quantity.unit}`}

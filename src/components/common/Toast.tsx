@@ -1,6 +1,7 @@
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {BUTTON_HEIGHT, CARD_SHADOW, CONTROL_RADIUS} from '../../theme/metrics';
 import {useColors} from '../../theme/useColors';
 import {AppText} from './AppText';
@@ -13,9 +14,7 @@ interface ToastProps {
 
 export function Toast({message, action}: ToastProps): ReactElement {
   const colors = useColors();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View

@@ -1,6 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {CARD_RADIUS, MIN_TOUCH_SIZE} from '../../theme/metrics';
 import {useColors} from '../../theme/useColors';
 import {AppText} from './AppText';
@@ -18,6 +20,8 @@ export function WarningHint({
   onPress,
 }: WarningHintProps): ReactElement {
   const colors = useColors();
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused ? text : null);
   const hint = (
     <View
       role="alert"

@@ -17,7 +17,7 @@ export function ImportReportSheet(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const report = useAppSelector(selectImportReport);
-  const canShowTrips = useSetting('hasCompletedFirstLaunch');
+  const [canShowTrips] = useSetting('hasCompletedFirstLaunch');
 
   if (!report) {
     return <Sheet isVisible={false} title="" />;

@@ -22,12 +22,12 @@ export function TransferProgressSheet(): ReactElement {
     if (!isInProgress) {
       return;
     }
-    const timer = setTimeout(
+    const timeoutId = setTimeout(
       () => setHasDelayElapsed(true),
       APPEARANCE_DELAY_MS,
     );
     return () => {
-      clearTimeout(timer);
+      clearTimeout(timeoutId);
       setHasDelayElapsed(false);
     };
   }, [isInProgress]);

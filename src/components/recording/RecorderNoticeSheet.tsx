@@ -4,6 +4,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {useServices} from '../../hooks/useServices';
 import {useStopTrip} from '../../hooks/useStopTrip';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
+import {selectHasLocationPermission} from '../../redux/slices/deviceSlice';
 import {
   noticeDismissed,
   selectRecorderNotice,
@@ -23,6 +24,7 @@ export function RecorderNoticeSheet(): ReactElement {
   const {clock} = useServices();
   const {formatTime, formatDistance} = useFormatter();
   const stopTrip = useStopTrip();
+  const hasLocationPermission = useAppSelector(selectHasLocationPermission);
   const notice = useAppSelector(selectRecorderNotice);
   const recording = useAppSelector(state =>
     notice ? selectRecording(state) : null,
@@ -56,7 +58,7 @@ export function RecorderNoticeSheet(): ReactElement {
     ],
     pausedInBackground: [resume, {...openSettings, variant: 'secondary'}],
     permissionRevoked: [
-      openSettings,
+      hasLocationPermission ? resume : openSettings,
       {
         label: t('recording.stayPaused'),
         onPress: dismissNotice,

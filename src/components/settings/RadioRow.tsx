@@ -23,6 +23,7 @@ export function RadioRow({
       role="radio"
       aria-checked={isSelected}
       label={title}
+      accessibilityHint={description}
       onPress={() => onSelect()}>
       <SettingRow title={title} description={description}>
         {isSelected && (

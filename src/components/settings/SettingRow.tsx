@@ -1,13 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {ColorName} from '../../theme/colors';
 import {useColors} from '../../theme/useColors';
 import {AppText} from '../common/AppText';
 
 export interface SettingRowProps {
   title: string;
   description?: string;
-  descriptionColor?: ColorName;
   /** The control or value. It moves below the title when both do not fit on one line. */
   children?: ReactNode;
 }
@@ -16,7 +14,6 @@ export interface SettingRowProps {
 export function SettingRow({
   title,
   description,
-  descriptionColor = 'textMuted',
   children,
 }: SettingRowProps): ReactElement {
   const colors = useColors();
@@ -28,7 +25,7 @@ export function SettingRow({
         }>
         <AppText variant="bodyStrong">{title}</AppText>
         {description !== undefined && (
-          <AppText variant="caption" color={descriptionColor}>
+          <AppText variant="caption" color="textMuted">
             {description}
           </AppText>
         )}

@@ -70,6 +70,6 @@ export function SpeedAlertSettings(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: {flexDirection: 'row', alignItems: 'center', marginRight: -4},
+  stepper: {flexDirection: 'row', alignItems: 'center'},
   limit: {minWidth: 88},
 });

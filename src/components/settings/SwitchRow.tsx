@@ -6,7 +6,7 @@ import {useColors} from '../../theme/useColors';
 import {Touchable} from '../common/Touchable';
 import {SettingRow, type SettingRowProps} from './SettingRow';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 interface SwitchRowProps extends Omit<SettingRowProps, 'children'> {
   isOn: boolean;
@@ -23,7 +23,7 @@ export function SwitchRow({
   const colors = useColors();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      {translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {duration: 150})},
+      {translateX: withTiming(isOn ? THUMB_OFFSET : 0, {duration: 150})},
     ],
   }));
   return (

@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Circle, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import {useIsScreenVisible} from '../../hooks/useIsScreenVisible';
 import {useColors} from '../../theme/useColors';
 import {AnimatedPath} from '../common/AnimatedPath';
 import {buildTickPath, getPolarPoint} from '../common/polarGeometry';
@@ -42,9 +43,10 @@ export const GaugeArc = memo(function GaugeArc({
 }: GaugeArcProps): ReactElement {
   const colors = useColors();
   const gradientId = useId();
+  const isVisible = useIsScreenVisible('Speed');
   const fraction = useDerivedValue(() =>
     withTiming(speedFraction ?? 0, {
-      duration: SWEEP_DURATION_MS,
+      duration: isVisible ? SWEEP_DURATION_MS : 0,
       easing: Easing.out(Easing.quad),
     }),
   );

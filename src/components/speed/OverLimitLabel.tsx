@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useSetting} from '../../hooks/useSetting';
 import {PILL_RADIUS} from '../../theme/metrics';
@@ -13,6 +14,8 @@ export function OverLimitLabel(): ReactElement {
   const colors = useColors();
   const [limitMps] = useSetting('speedLimitMps');
   const limit = useFormatter().formatSpeed(limitMps).value;
+  const text = t('speed.overLimit', {limit});
+  useAnnouncement(text);
   return (
     <View role="alert" style={[styles.pill, {backgroundColor: colors.marker}]}>
       <TriangleAlert size={14} strokeWidth={2.5} color={colors.banner} />
@@ -20,7 +23,7 @@ export function OverLimitLabel(): ReactElement {
         variant="captionStrong"
         color="banner"
         maxFontSizeMultiplier={1.2}>
-        {t('speed.overLimit', {limit})}
+        {text}
       </AppText>
     </View>
   );

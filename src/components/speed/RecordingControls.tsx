@@ -4,11 +4,11 @@ import Square from 'lucide-react-native/icons/square';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
 import {useAppDispatch} from '../../redux/hooks';
 import {pauseTrip, resumeTrip} from '../../redux/thunks/recorderCommands';
 import {PILL_RADIUS} from '../../theme/metrics';
 import {Button} from '../common/Button';
+import {DoubleTapShield} from '../common/DoubleTapShield';
 
 interface RecordingControlsProps {
   status: 'recording' | 'paused';
@@ -21,10 +21,9 @@ export function RecordingControls({
 }: RecordingControlsProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const isInteractive = useDoubleTapGuard(status);
 
   return (
-    <View style={[styles.row, !isInteractive && styles.inactive]}>
+    <View style={styles.row}>
       {status === 'paused' ? (
         <Button
           label={t('recording.resume')}
@@ -48,12 +47,12 @@ export function RecordingControls({
         onPress={onStop}
         style={styles.button}
       />
+      <DoubleTapShield mode={status} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 12},
-  inactive: {pointerEvents: 'box-only'},
   button: {flex: 1, minHeight: 60, borderRadius: PILL_RADIUS},
 });

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   overLimit: {position: 'absolute', alignSelf: 'center'},
-  unit: {position: 'absolute', bottom: 0, alignSelf: 'center'},
+  unit: {position: 'absolute', bottom: -4, alignSelf: 'center'},
 });

@@ -26,23 +26,23 @@ export function StartButton(): ReactElement {
   const dispatch = useAppDispatch();
   const isVisible = useIsScreenVisible('Speed');
   const diameter = useSafeAreaFrame().height * DIAMETER_TO_SCREEN_HEIGHT;
-  const pulse = useSharedValue(0);
+  const pulseProgress = useSharedValue(0);
   const haloStyle = useAnimatedStyle(() => ({
-    transform: [{scale: 1.1 + 0.14 * pulse.value}],
+    transform: [{scale: 1.1 + 0.14 * pulseProgress.value}],
   }));
 
   useEffect(() => {
     if (isVisible) {
       // Reanimated skips the animation under Reduce Motion.
-      pulse.value = 0;
-      pulse.value = withRepeat(
+      pulseProgress.value = 0;
+      pulseProgress.value = withRepeat(
         withTiming(1, {duration: PULSE_DURATION_MS}),
         -1,
         true,
       );
     }
-    return () => cancelAnimation(pulse);
-  }, [isVisible, pulse]);
+    return () => cancelAnimation(pulseProgress);
+  }, [isVisible, pulseProgress]);
 
   return (
     <View style={[styles.container, {width: diameter, height: diameter}]}>

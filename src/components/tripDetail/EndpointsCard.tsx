@@ -28,14 +28,14 @@ export function EndpointsCard({trip, route}: EndpointsCardProps): ReactElement {
     sampleIndex: number,
     icon: ReactElement,
   ): ReactElement {
-    const place =
+    const location =
       trip[`${endpoint}Address`] ||
       formatCoordinates(getRouteCoordinates(route, sampleIndex), coordFormat);
     return (
       <View
         accessible
         role="group"
-        aria-label={t(`tripDetail.endpoints.${endpoint}`, {place})}
+        aria-label={t(`tripDetail.endpoints.${endpoint}`, {location})}
         style={styles.row}>
         {icon}
         <AppText
@@ -43,7 +43,7 @@ export function EndpointsCard({trip, route}: EndpointsCardProps): ReactElement {
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
           style={styles.text}>
-          {place}
+          {location}
         </AppText>
       </View>
     );

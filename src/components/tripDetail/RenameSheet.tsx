@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import type {Trip} from '../../domain/trip';
 import {getTripNameError, MAX_TRIP_NAME_LENGTH} from '../../domain/tripName';
 import {useServices} from '../../hooks/useServices';
@@ -36,7 +35,6 @@ export function RenameSheet({
   }
 
   function closeSheet(): void {
-    Keyboard.dismiss();
     setTypedName(null);
     setError(null);
     onClose();

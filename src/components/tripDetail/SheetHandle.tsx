@@ -1,21 +1,17 @@
 import {useBottomSheet} from '@gorhom/bottom-sheet';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useDerivedValue} from 'react-native-reanimated';
 import {useWorkletState} from '../../hooks/useWorkletState';
 import {MIN_TOUCH_SIZE} from '../../theme/metrics';
-import {useColors} from '../../theme/useColors';
+import {SHEET_HANDLE_HEIGHT, SheetGrabber} from '../common/SheetGrabber';
 import {Touchable} from '../common/Touchable';
-
-export const SHEET_HANDLE_HEIGHT = 24;
 
 const HIGHEST_INDEX = 2;
 
 /** Pressing it steps through the sheet's positions, for people who cannot drag. */
 export function SheetHandle(): ReactElement {
   const {t} = useTranslation();
-  const colors = useColors();
   const {animatedIndex, snapToIndex} = useBottomSheet();
   const isHighest = useWorkletState(
     useDerivedValue(() => Math.round(animatedIndex.value) === HIGHEST_INDEX),
@@ -32,14 +28,8 @@ export function SheetHandle(): ReactElement {
     <Touchable
       label={t(`tripDetail.sheet.${isHighest ? 'collapse' : 'expand'}`)}
       hitSlop={(MIN_TOUCH_SIZE - SHEET_HANDLE_HEIGHT) / 2}
-      onPress={snapToNextPosition}
-      style={styles.handle}>
-      <View style={[styles.indicator, {backgroundColor: colors.border}]} />
+      onPress={snapToNextPosition}>
+      <SheetGrabber />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  handle: {height: SHEET_HANDLE_HEIGHT, paddingTop: 8, alignItems: 'center'},
-  indicator: {width: 36, height: 5, borderRadius: 3},
-});

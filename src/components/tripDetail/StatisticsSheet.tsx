@@ -14,7 +14,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {SCREEN_MARGIN} from '../../theme/metrics';
 import {SheetBackground} from '../common/SheetBackground';
-import {SHEET_HANDLE_HEIGHT, SheetHandle} from './SheetHandle';
+import {SHEET_HANDLE_HEIGHT} from '../common/SheetGrabber';
+import {SheetHandle} from './SheetHandle';
 
 /** The map that stays visible at the sheet's highest position, so that the marker can be followed. */
 const MAP_STRIP_HEIGHT = 140;

@@ -7,9 +7,10 @@ import {
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getTripNameLength, MAX_TRIP_NAME_LENGTH} from '../../domain/tripName';
-import {useDoubleTapGuard} from '../../hooks/useDoubleTapGuard';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsSettled} from '../../hooks/useIsSettled';
 import {BUTTON_HEIGHT, CONTROL_RADIUS} from '../../theme/metrics';
 import {MAX_FONT_SCALES, TEXT_STYLES} from '../../theme/typography';
 import {useColors} from '../../theme/useColors';
@@ -34,7 +35,7 @@ export function TripNameField({
   // The input is uncontrolled: props reach a portal one render late, which would move the caret.
   const [initialName] = useState(name);
   const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
-  const hasSheetOpened = useDoubleTapGuard(true);
+  const hasSheetOpened = useIsSettled(true);
 
   // The sheet makes room for the keyboard from its resting position, so it must arrive first.
   useEffect(() => {
@@ -43,11 +44,7 @@ export function TripNameField({
     }
   }, [hasSheetOpened]);
 
-  useEffect(() => {
-    if (errorText) {
-      AccessibilityInfo.announceForAccessibility(errorText);
-    }
-  }, [errorText]);
+  useAnnouncement(errorText);
 
   return (
     <View style={styles.field}>

@@ -40,6 +40,7 @@ export const TripRow = memo(function TripRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isFullSwipeRef = useRef(false);
 
+  // The cleanup closes the row when `isSwiped` becomes false.
   useLayoutEffect(
     () => (isSwiped ? swipeableRef.current?.close : undefined),
     [isSwiped],
@@ -64,6 +65,8 @@ export const TripRow = memo(function TripRow({
   }
 
   async function deleteRow(): Promise<void> {
+    // The search keyboard would cover Undo.
+    Keyboard.dismiss();
     await dispatch(deleteTrip(trip.id));
     onSwipedTripChange(null);
   }

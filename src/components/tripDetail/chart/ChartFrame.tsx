@@ -14,7 +14,6 @@ import type {Quantity} from '../../../i18n/createFormatter';
 import {SectionHeading} from '../SectionHeading';
 import {getDistanceAtIndexM, getIndexAtDistance} from './cursorPosition';
 
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const ACCESSIBILITY_STEP_COUNT = 20;
 
 interface ChartFrameProps {
@@ -70,10 +69,10 @@ export function ChartFrame({
   return (
     <View
       accessible
-      role="slider"
+      // Unlike `role="slider"`, this sets the iOS trait.
+      accessibilityRole="adjustable"
       aria-label={title}
       aria-valuetext={reading}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepCursor}>
       {cursorIndex === null ? (
         <SectionHeading title={title} detail={t('tripDetail.chart.hint')} />
