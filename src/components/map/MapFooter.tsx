@@ -2,6 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {SpeedRange} from '../../domain/route/route';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useServices} from '../../hooks/useServices';
 import {SPEED_BAND_COLORS} from '../../theme/colors';
@@ -12,18 +13,18 @@ import {Card} from '../common/Card';
 interface MapFooterProps {
   isMapUnavailable: boolean;
   /** Null hides the legend of the speed bands. */
-  topSpeedMps: number | null;
+  speedRange: SpeedRange | null;
 }
 
 export function MapFooter({
   isMapUnavailable,
-  topSpeedMps,
+  speedRange,
 }: MapFooterProps): ReactElement {
   const {t} = useTranslation();
   const colors = useColors();
   const {Gradient} = useServices();
-  const {formatNumber, formatSpeed} = useFormatter();
-  const topSpeed = formatSpeed(topSpeedMps).text;
+  const {formatSpeed} = useFormatter();
+  const topSpeed = formatSpeed(speedRange?.maxMps ?? null).text;
   return (
     <View style={styles.row}>
       {isMapUnavailable && (
@@ -37,13 +38,15 @@ export function MapFooter({
           </AppText>
         </Card>
       )}
-      {topSpeedMps !== null && (
+      {speedRange && (
         <Card
           accessible
           role="img"
           aria-label={t('tripDetail.map.legend', {topSpeed})}
           style={[styles.pill, styles.legend]}>
-          <AppText variant="footnote">{formatNumber(0, 0)}</AppText>
+          <AppText variant="footnote">
+            {formatSpeed(speedRange.minMps).value}
+          </AppText>
           <Gradient colors={SPEED_BAND_COLORS} style={styles.gradient} />
           <AppText variant="footnote">{topSpeed}</AppText>
         </Card>
@@ -64,5 +67,5 @@ const styles = StyleSheet.create({
   },
   shrinkable: {flexShrink: 1},
   legend: {marginLeft: 'auto'},
-  gradient: {width: 68, height: 7, borderRadius: 4},
+  gradient: {width: 60, height: 7, borderRadius: 4},
 });

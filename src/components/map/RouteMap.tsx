@@ -23,8 +23,6 @@ const FADE_CONFIG = {duration: 180};
 
 interface RouteMapProps {
   route: Route;
-  /** Null draws the route in one color, without a legend. */
-  topSpeedMps: number | null;
   cursor: TrackCursor;
   width: number;
   height: number;
@@ -47,12 +45,12 @@ function useOverlayOpacity(
 
 /** The route on map tiles. Until those have loaded, and whenever they are unavailable, it is on the grid. */
 export function RouteMap({
-  topSpeedMps,
   visibleHeight,
   header,
   ...routeProps
 }: RouteMapProps): ReactElement {
   const {width, height} = routeProps;
+  const {speedRange} = routeProps.route;
   const {accent} = useColors();
   const isVisible = useIsScreenVisible('TripDetail');
   const {TileMap, status, onLoad} = useTileMap(isVisible);
@@ -77,8 +75,8 @@ export function RouteMap({
     transform: [{translateY: viewport.value.bottom}],
   }));
   const bandColors = useMemo(
-    () => (topSpeedMps === null ? [accent] : SPEED_BAND_COLORS),
-    [topSpeedMps, accent],
+    () => (speedRange ? SPEED_BAND_COLORS : [accent]),
+    [speedRange, accent],
   );
 
   const layerProps = {...routeProps, bandColors, viewport};
@@ -97,7 +95,7 @@ export function RouteMap({
         <View onLayout={onFooterLayout} style={styles.footer}>
           <MapFooter
             isMapUnavailable={isVisible && status === 'unavailable'}
-            topSpeedMps={topSpeedMps}
+            speedRange={speedRange}
           />
         </View>
       </Animated.View>

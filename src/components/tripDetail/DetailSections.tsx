@@ -54,7 +54,7 @@ export function DetailSections({
             )}
           </SheetSection>
           <SheetSection>
-            <SplitList trip={trip} splitsByUnit={track.splits} />
+            <SplitList trip={trip} track={track} />
           </SheetSection>
         </>
       )}

@@ -2,9 +2,9 @@ import {max} from 'd3-array';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {DownsampledTrack} from '../../domain/route/downsampledTrack';
 import {getSpeedBand} from '../../domain/route/route';
 import {getSplitLength, getSplitSpeedMps} from '../../domain/route/splits';
+import type {TrackView} from '../../domain/route/trackView';
 import type {Trip} from '../../domain/trip';
 import {getDistanceUnit} from '../../domain/units';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -17,17 +17,17 @@ const MAX_FONT_SCALE = 1.4;
 
 interface SplitListProps {
   trip: Trip;
-  splitsByUnit: DownsampledTrack['splits'];
+  track: TrackView;
 }
 
 /** Laid out by column, so that each column is as wide as its widest cell in any language and text size. */
-export function SplitList({trip, splitsByUnit}: SplitListProps): ReactElement {
+export function SplitList({trip, track}: SplitListProps): ReactElement {
   const {t} = useTranslation();
   const {formatDistance, formatDuration, formatNumber, formatSpeed} =
     useFormatter();
   const [speedUnit] = useSetting('speedUnit');
   const unit = getDistanceUnit(speedUnit);
-  const splits = splitsByUnit[unit];
+  const splits = track.splits[unit];
   const splitLength = getSplitLength(trip.distanceM, unit);
   const topSpeedMps = trip.maxSpeedMps ?? 0;
 
@@ -92,7 +92,7 @@ export function SplitList({trip, splitsByUnit}: SplitListProps): ReactElement {
                     width: `${(100 * row.speedMps) / fastestSpeedMps}%`,
                     backgroundColor:
                       SPEED_BAND_COLORS[
-                        getSpeedBand(row.speedMps, topSpeedMps)
+                        getSpeedBand(row.speedMps, track.route.speedRange)
                       ],
                   },
                 ]}

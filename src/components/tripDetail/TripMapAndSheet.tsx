@@ -34,7 +34,6 @@ export function TripMapAndSheet({
       {track && height > 0 ? (
         <RouteMap
           route={track.route}
-          topSpeedMps={track.profile.speedSeries ? trip.maxSpeedMps : null}
           cursor={cursor}
           width={width}
           height={height}

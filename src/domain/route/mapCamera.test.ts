@@ -1,6 +1,6 @@
 import {getCenterShowingPoint, getMapTransform, zoomCamera} from './mapCamera';
 
-const VIEWPORT = {width: 372, top: 100, bottom: 344};
+const VIEWPORT = {width: 372, top: 100, bottom: 356};
 const CAMERA = {x: 0, y: 0, zoom: 1};
 
 test.each([
@@ -12,7 +12,7 @@ test.each([
     const bounds = {center: {x: 0, y: 0}, width, height};
 
     expect(getMapTransform(CAMERA, bounds, VIEWPORT)).toEqual({
-      origin: {x: 186, y: 222},
+      origin: {x: 186, y: 228},
       scale: expectedScale,
     });
   },

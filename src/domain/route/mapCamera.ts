@@ -2,7 +2,7 @@ import {getFitScale, type MapBounds, type MapPoint} from './mercator';
 
 /** The space that a fitted route leaves at the edges of the viewport, in screen points. */
 const MARGIN_X = 36;
-const MARGIN_Y = 22;
+const MARGIN_Y = 28;
 
 /** The part of the map that no other view covers, in screen points from the map's top left corner. */
 export interface Viewport {

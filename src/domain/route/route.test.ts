@@ -25,18 +25,25 @@ function buildSegments(segmentCount: number) {
 }
 
 test.each([
-  [0, 10, 0],
-  [1.9, 10, 0],
-  [2, 10, 1],
-  [10, 10, 4],
-  [1, 2, 2],
-  [0, 0, 0],
+  [0, 0],
+  [5.9, 0],
+  [6, 1],
+  [9, 2],
+  [14, 4],
 ])(
-  '%d m/s with a top speed of %d m/s is in band %d',
-  (speedMps, topSpeedMps, expectedBand) => {
-    expect(getSpeedBand(speedMps, topSpeedMps)).toBe(expectedBand);
+  '%d m/s in a range of 4 to 14 m/s is in band %d',
+  (speedMps, expectedBand) => {
+    expect(getSpeedBand(speedMps, {minMps: 4, maxMps: 14})).toBe(expectedBand);
   },
 );
+
+test('tells apart the two paces of a steady run', () => {
+  const speeds = [...Array(200).fill(3.3), ...Array(200).fill(4)];
+
+  const {runs} = getRoute(buildNorthwardTrack(speeds));
+
+  expect([runs[0].band, runs.at(-1).band]).toEqual([2, 4]);
+});
 
 test('joins the runs of different bands at a shared sample', () => {
   const {runs} = getRoute(buildNorthwardTrack([6, 6, 6, 40, 40, 40]));

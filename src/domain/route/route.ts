@@ -1,4 +1,4 @@
-import {max} from 'd3-array';
+import {max, quantile} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 import type {Coordinates} from '../coordinates';
 import type {TrackSample} from './downsampledTrack';
@@ -12,6 +12,16 @@ import {
 import type {ChartSeries} from './trackProfile';
 
 const SPEED_BAND_COUNT = 5;
+// Starts and stops cover little distance, and would otherwise leave a steady run in one band.
+const SLOW_SPEED_QUANTILE = 0.05;
+// Keeps the bands wider than the noise of a steady speed.
+const MAX_SLOW_TO_TOP_SPEED_RATIO = 0.6;
+
+/** The speeds that the bands divide. Anything slower is in the first band. */
+export interface SpeedRange {
+  minMps: number;
+  maxMps: number;
+}
 
 /** Consecutive samples of one segment in one speed band. A run starts at the sample that ends the one before. */
 interface SpeedRun {
@@ -26,11 +36,28 @@ export interface Route {
   ys: number[];
   bounds: MapBounds;
   runs: SpeedRun[];
+  /** Null for a track without speeds, whose runs all have band 0. */
+  speedRange: SpeedRange | null;
 }
 
-/** Divides 0 to `topSpeedMps` into equal bands, and returns the index of the one with `speedMps`. */
-export function getSpeedBand(speedMps: number, topSpeedMps: number): number {
-  const fraction = topSpeedMps > 0 ? speedMps / topSpeedMps : 0;
+function findSpeedRange({values}: ChartSeries): SpeedRange {
+  const maxMps = max(values) ?? 0;
+  const slowSpeedMps = quantile(values, SLOW_SPEED_QUANTILE) ?? 0;
+  return {
+    minMps: Math.min(slowSpeedMps, MAX_SLOW_TO_TOP_SPEED_RATIO * maxMps),
+    maxMps,
+  };
+}
+
+/** Divides `range` into equal bands, and returns the index of the one with `speedMps`. */
+export function getSpeedBand(
+  speedMps: number,
+  range: SpeedRange | null,
+): number {
+  if (!range || speedMps <= range.minMps) {
+    return 0;
+  }
+  const fraction = (speedMps - range.minMps) / (range.maxMps - range.minMps);
   return Math.min(
     Math.floor(fraction * SPEED_BAND_COUNT),
     SPEED_BAND_COUNT - 1,
@@ -41,21 +68,21 @@ export function getSpeedBand(speedMps: number, topSpeedMps: number): number {
 function findSpeedRuns(
   samples: TrackSample[],
   {distancesM, values}: ChartSeries,
+  speedRange: SpeedRange | null,
 ): SpeedRun[] {
   const getSpeedMps = scaleLinear(distancesM, values).clamp(true);
-  const topSpeedMps = max(values) ?? 0;
   const runs: SpeedRun[] = [];
 
   samples.forEach((sample, index) => {
     const previous = samples[index - 1];
     const run = runs.at(-1);
     if (!run || previous?.segment !== sample.segment) {
-      const band = getSpeedBand(getSpeedMps(sample.distanceM), topSpeedMps);
+      const band = getSpeedBand(getSpeedMps(sample.distanceM), speedRange);
       runs.push({band, startIndex: index, endIndex: index});
       return;
     }
     const middleDistanceM = (previous.distanceM + sample.distanceM) / 2;
-    const band = getSpeedBand(getSpeedMps(middleDistanceM), topSpeedMps);
+    const band = getSpeedBand(getSpeedMps(middleDistanceM), speedRange);
     if (band === run.band || run.startIndex === run.endIndex) {
       run.band = band;
       run.endIndex = index;
@@ -66,12 +93,12 @@ function findSpeedRuns(
   return runs;
 }
 
-/** Without `speedSeries`, every run has band 0. */
 export function buildRoute(
   samples: TrackSample[],
   speedSeries: ChartSeries | null,
 ): Route {
   const points = samples.map(projectCoordinates);
+  const speedRange = speedSeries && findSpeedRange(speedSeries);
   return {
     xs: points.map(point => point.x),
     ys: points.map(point => point.y),
@@ -79,7 +106,9 @@ export function buildRoute(
     runs: findSpeedRuns(
       samples,
       speedSeries ?? {distancesM: [0, 1], values: [0, 0]},
+      speedRange,
     ),
+    speedRange,
   };
 }
 
