@@ -1,3 +1,4 @@
+import {waitForNextTask} from '../simulator/waitForNextTask';
 import {
   createFakeFiles,
   type FakeFiles,
@@ -29,12 +30,10 @@ function downloadFile(name: string, textChunks: string[]): void {
   URL.revokeObjectURL(link.href);
 }
 
-/** A native call resolves in a later task, which lets the screen update during a transfer. */
-function waitForNextTask(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve));
-}
-
-/** Picks with the browser's file input, and shares by downloading. */
+/**
+ * Picks with the browser's file input, and shares by downloading. As on the phone, a read or write
+ * resolves in a later task, which lets the screen update during a transfer.
+ */
 export function createBrowserFiles(): FakeFiles {
   const files = createFakeFiles();
   return {

@@ -7,13 +7,14 @@ import type {StateStore} from '../simulator/createStateStore';
  * listener each, `useColorScheme` misses a change when a parent's render resubscribes it first.
  */
 function connectAppearance({getState, subscribe}: StateStore): void {
-  const getBrowserColorScheme = Appearance.getColorScheme;
+  // Cached, because Chromium omits a media query's change event if the query is read before it.
+  let browserColorScheme = Appearance.getColorScheme();
   const emitter = createEmitter<Appearance.AppearancePreferences>();
 
   function getColorScheme(): Appearance.AppearancePreferences['colorScheme'] {
     const {colorScheme} = getState();
     return colorScheme === 'browser'
-      ? (getBrowserColorScheme() ?? 'light')
+      ? (browserColorScheme ?? 'light')
       : colorScheme;
   }
 
@@ -22,7 +23,10 @@ function connectAppearance({getState, subscribe}: StateStore): void {
   }
 
   subscribe(changes => changes.colorScheme && emitColorScheme());
-  Appearance.addChangeListener(emitColorScheme);
+  Appearance.addChangeListener(({colorScheme}) => {
+    browserColorScheme = colorScheme;
+    emitColorScheme();
+  });
   Appearance.addChangeListener = listener => ({
     remove: emitter.subscribe(listener),
   });

@@ -1,6 +1,6 @@
-import {destination} from '@turf/destination';
 import {randomLcg, randomNormal} from 'd3-random';
 import type {TimedMeasurement} from '../../src/domain/recording/recording';
+import {getDestination} from './geometry';
 
 interface RandomRideOptions {
   pointCount: number;
@@ -15,7 +15,7 @@ export function generateRandomRide({
   seed = 1,
 }: RandomRideOptions): TimedMeasurement[] {
   const drawNoise = randomNormal.source(randomLcg(seed))();
-  let [lon, lat] = [9.52, 47.14];
+  let position = {lat: 47.14, lon: 9.52};
   let speedMps = 6;
   let courseDeg = 0;
 
@@ -25,15 +25,12 @@ export function generateRandomRide({
       speedMps + 0.01 * (6 - speedMps) + 0.35 * drawNoise(),
     );
     courseDeg = (courseDeg + 4 * drawNoise() + 360) % 360;
-    [lon = 0, lat = 0] = destination([lon, lat], speedMps, courseDeg, {
-      units: 'meters',
-    }).geometry.coordinates;
+    position = getDestination(position, speedMps, courseDeg);
     const altFusedM =
       520 + 60 * Math.sin(index / 400 + seed) + 0.2 * drawNoise();
     return {
       t: startTimeMs + index * 1000,
-      lat,
-      lon,
+      ...position,
       hAccM: 4 + Math.abs(drawNoise()),
       speedMps,
       courseDeg,

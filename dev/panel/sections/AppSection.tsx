@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import type {Simulator} from '../../simulator/createSimulator';
 import {PanelButton} from '../controls/PanelButton';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelSegments} from '../controls/PanelSegments';
 import {useAsyncAction} from '../useAsyncAction';
+import type {SectionProps} from './SectionProps';
 
-export function AppSection({simulator}: {simulator: Simulator}): ReactElement {
+export function AppSection({simulator}: SectionProps): ReactElement {
   const {isPending, errorMessage, runAction} = useAsyncAction();
   return (
     <PanelSection title="App">

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {LANGUAGES} from '../../../src/domain/language';
-import type {Simulator} from '../../simulator/createSimulator';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelSelect} from '../controls/PanelSelect';
 import {PanelToggle} from '../controls/PanelToggle';
+import type {SectionProps} from './SectionProps';
 
 const languageNames = new Intl.DisplayNames('en', {
   type: 'language',
@@ -24,11 +24,7 @@ const LANGUAGE_LABELS = Object.fromEntries(
   LANGUAGE_TAGS.map(tag => [tag, languageNames.of(tag)]),
 );
 
-export function DeviceSection({
-  simulator,
-}: {
-  simulator: Simulator;
-}): ReactElement {
+export function DeviceSection({simulator}: SectionProps): ReactElement {
   const state = simulator.getState();
   const {setState} = simulator;
   return (

@@ -1,16 +1,12 @@
 import type {ReactElement} from 'react';
-import type {Simulator} from '../../simulator/createSimulator';
 import {PanelButton} from '../controls/PanelButton';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelToggle} from '../controls/PanelToggle';
 import {PanelValue} from '../controls/PanelValue';
 import {ActivityPreview} from '../liveActivity/ActivityPreview';
+import type {SectionProps} from './SectionProps';
 
-export function LiveActivitySection({
-  simulator,
-}: {
-  simulator: Simulator;
-}): ReactElement {
+export function LiveActivitySection({simulator}: SectionProps): ReactElement {
   const {liveActivity, clock} = simulator.services;
   const content = liveActivity.getContent();
   return (

@@ -1,15 +1,11 @@
 import type {ReactElement} from 'react';
-import type {Simulator} from '../../simulator/createSimulator';
 import {CoordinateInput} from '../controls/CoordinateInput';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelSlider} from '../controls/PanelSlider';
 import {PanelToggle} from '../controls/PanelToggle';
+import type {SectionProps} from './SectionProps';
 
-export function LocationSection({
-  simulator,
-}: {
-  simulator: Simulator;
-}): ReactElement {
+export function LocationSection({simulator}: SectionProps): ReactElement {
   const {readings} = simulator.getState();
   const {overrideReadings} = simulator;
   return (

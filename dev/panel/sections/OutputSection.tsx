@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import type {Simulator} from '../../simulator/createSimulator';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelValue} from '../controls/PanelValue';
+import type {SectionProps} from './SectionProps';
 
 const EVENT_LABELS = {
   impact: 'Impact',
@@ -21,11 +21,7 @@ function describeLastEvent(events: (keyof typeof EVENT_LABELS)[]): string {
   return lastEvent ? `${EVENT_LABELS[lastEvent]} (#${events.length})` : 'None';
 }
 
-export function OutputSection({
-  simulator,
-}: {
-  simulator: Simulator;
-}): ReactElement {
+export function OutputSection({simulator}: SectionProps): ReactElement {
   const {device, locationSource, permissions, sensorSource} =
     simulator.services;
   const activeSensors = [

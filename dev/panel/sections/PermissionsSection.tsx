@@ -1,14 +1,10 @@
 import type {ReactElement} from 'react';
-import type {Simulator} from '../../simulator/createSimulator';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelSelect} from '../controls/PanelSelect';
 import {PanelToggle} from '../controls/PanelToggle';
+import type {SectionProps} from './SectionProps';
 
-export function PermissionsSection({
-  simulator,
-}: {
-  simulator: Simulator;
-}): ReactElement {
+export function PermissionsSection({simulator}: SectionProps): ReactElement {
   const state = simulator.getState();
   const {setState} = simulator;
   return (

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {formatDuration} from '../../../src/domain/format/formatDuration';
-import type {Simulator} from '../../simulator/createSimulator';
 import type {SimulatorState, TrackName} from '../../simulator/simulatorState';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelSegments} from '../controls/PanelSegments';
 import {useAsyncAction} from '../useAsyncAction';
+import type {SectionProps} from './SectionProps';
 import {TrackMap} from './TrackMap';
 
 const BUILT_IN_TRACKS: {value: TrackName; label: string}[] = [
@@ -34,11 +34,7 @@ function describePlayback(state: SimulatorState, durationMs: number): string {
   return 'The track is paused. The phone follows the values below.';
 }
 
-export function PlaybackSection({
-  simulator,
-}: {
-  simulator: Simulator;
-}): ReactElement {
+export function PlaybackSection({simulator}: SectionProps): ReactElement {
   const {player} = simulator;
   const state = simulator.getState();
   const track = player.getTrack();

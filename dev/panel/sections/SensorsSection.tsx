@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import type {Simulator} from '../../simulator/createSimulator';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelSlider} from '../controls/PanelSlider';
 import {PanelToggle} from '../controls/PanelToggle';
+import type {SectionProps} from './SectionProps';
 
 const TILT_RANGE = {min: -45, max: 45, step: 0.1, unit: '°'};
 
@@ -12,11 +12,7 @@ const SENSORS = [
   {field: 'hasBarometer', label: 'Barometer'},
 ] as const;
 
-export function SensorsSection({
-  simulator,
-}: {
-  simulator: Simulator;
-}): ReactElement {
+export function SensorsSection({simulator}: SectionProps): ReactElement {
   const {readings, sensors} = simulator.getState();
   const {overrideReadings, setState} = simulator;
   return (

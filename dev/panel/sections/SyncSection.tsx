@@ -7,12 +7,12 @@ import {
   renameNewestTrip,
   syncEdit,
 } from '../../simulator/cloud/secondDevice';
-import type {Simulator} from '../../simulator/createSimulator';
 import {PanelButton} from '../controls/PanelButton';
 import {PanelSection} from '../controls/PanelSection';
 import {PanelSelect} from '../controls/PanelSelect';
 import {PanelValue} from '../controls/PanelValue';
 import {useAsyncAction} from '../useAsyncAction';
+import type {SectionProps} from './SectionProps';
 
 const EDITS_BY_LABEL = {
   'Record a trip': recordTrip,
@@ -20,7 +20,7 @@ const EDITS_BY_LABEL = {
   'Delete newest': deleteNewestTrip,
 };
 
-export function SyncSection({simulator}: {simulator: Simulator}): ReactElement {
+export function SyncSection({simulator}: SectionProps): ReactElement {
   const {syncStore, clock} = simulator.services;
   const {account, service} = syncStore.getConditions();
   const {isPending, errorMessage, runAction} = useAsyncAction();

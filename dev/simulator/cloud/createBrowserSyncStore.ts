@@ -31,6 +31,8 @@ export interface BrowserSyncStore extends FakeSyncStore {
   deleteCloudData(): void;
   /** Stores the cloud and the conditions for the next page load. */
   saveCloud(): Promise<void>;
+  /** Resolves when every earlier change is stored. */
+  waitUntilSaved(): Promise<void>;
 }
 
 /** Adds the panel's controls to `fake`, and keeps its cloud across page loads. */
@@ -85,6 +87,7 @@ export async function createBrowserSyncStore(
   return {
     ...fake,
     saveCloud,
+    waitUntilSaved: () => enqueueWrite(() => Promise.resolve()),
     getConditions: () => conditions,
     setConditions(changes) {
       applyConditions(changes);

@@ -1,0 +1,5 @@
+import type {Simulator} from '../../simulator/createSimulator';
+
+export interface SectionProps {
+  simulator: Simulator;
+}
