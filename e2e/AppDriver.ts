@@ -9,7 +9,7 @@ import type {Language} from '../src/domain/language';
 import type {TabName} from '../src/domain/screenName';
 import type {Settings} from '../src/domain/settings';
 
-interface LaunchOptions extends StateChanges {
+export interface LaunchOptions extends StateChanges {
   /** Shows the first-launch screen, with every permission undetermined. */
   isFreshInstall?: boolean;
   settings?: Partial<Settings>;
@@ -26,6 +26,8 @@ const INITIAL_STATE: StateChanges = {
   isPlaying: false,
   addressSource: 'fixed',
 };
+
+const MIN_TOAST_DURATION_MS = 4000;
 
 /** Controls the simulated phone. Each method resolves when the app has processed the change. */
 export class AppDriver {
@@ -134,6 +136,33 @@ export class AppDriver {
   async pressButton(name: string) {
     await this.page.getByRole('button', {name, exact: true}).last().click();
     await this.waitUntilIdle();
+  }
+
+  async startTrip() {
+    await this.openTab('Speed');
+    await this.pressButton(this.t('recording.start'));
+  }
+
+  async finishTrip() {
+    await this.pressButton(this.t('recording.stop'));
+    await this.pressButton(this.t('recording.stopSheet.confirm'));
+  }
+
+  /** From now on, a real timer of at least `minDelayMs` never fires, so that no step races it. */
+  disableTimers(minDelayMs: number) {
+    return this.page.evaluate(thresholdMs => {
+      const setRealTimeout = window.setTimeout.bind(window);
+      Object.assign(window, {
+        setTimeout: (callback: () => void, delayMs = 0, ...args: []) =>
+          delayMs < thresholdMs
+            ? setRealTimeout(callback, delayMs, ...args)
+            : 0,
+      });
+    }, minDelayMs);
+  }
+
+  disableToastTimeouts() {
+    return this.disableTimers(MIN_TOAST_DURATION_MS);
   }
 
   waitUntilIdle() {

@@ -1,19 +1,13 @@
 import type {Page} from '@playwright/test';
 import {expect, test} from './fixtures';
+import {getPosition, startLongPress} from './pointerActions';
 
 const EIFFEL_TOWER = {lat: 48.858222, lon: 2.2945};
 
-function getCenter(page: Page, testId: string) {
-  return page.getByTestId(testId).evaluate(element => {
-    const {x, y, width, height} = element.getBoundingClientRect();
-    return {x: x + width / 2, y: y + height / 2};
-  });
-}
-
 /** Returns the start marker's angle on screen, clockwise from the top of the dial. */
 async function getStartMarkerAngleDeg(page: Page) {
-  const dial = await getCenter(page, 'dial-face');
-  const marker = await getCenter(page, 'start-marker');
+  const dial = await getPosition(page.getByTestId('dial-face'));
+  const marker = await getPosition(page.getByTestId('start-marker'));
   return (Math.atan2(marker.x - dial.x, dial.y - marker.y) * 180) / Math.PI;
 }
 
@@ -56,9 +50,9 @@ test('copies the coordinates on a long press', async ({app, page}) => {
   await app.launch();
   await app.openTab('Compass');
   await app.setFix(EIFFEL_TOWER);
+  await app.disableToastTimeouts();
 
-  await page.getByText('48.858222, 2.294500').hover();
-  await page.mouse.down();
+  await startLongPress(page.getByText('48.858222, 2.294500'));
 
   await expect(page.getByText('Coordinates copied')).toBeVisible();
   expect(
@@ -88,7 +82,7 @@ for (const northRef of ['magnetic', 'true'] as const) {
     page,
   }) => {
     await app.launch({settings: {northRef}});
-    await app.pressButton('Start');
+    await app.startTrip();
     await app.setFix({headingDeg: 10, declinationDeg: 20});
     await app.move({speedMps: 10, durationS: 20});
 

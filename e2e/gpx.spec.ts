@@ -2,78 +2,71 @@ import {readFile} from 'node:fs/promises';
 import {buildGpx} from '../test/gpxBuilders';
 import {expect, test} from './fixtures';
 import {pickFiles, setFileFault} from './gpxActions';
+import {openListedTrip} from './tripDetailActions';
 
-test('imports a picked file and opens its trip', async ({app, page, t}) => {
-  await app.launch();
-  await app.openTab('Trips');
-
-  await pickFiles(page, t, {'ride.gpx': buildGpx()});
-  await expect(page.getByText('1 trip imported')).toBeVisible();
-  await app.pressButton('Show trip');
-
-  await expect(page.getByRole('heading', {name: 'Ride'})).toBeVisible();
-  await expect(page.getByRole('button', {name: 'Replay'})).toBeVisible();
-});
-
-test('offers no replay for a track without times', async ({app, page, t}) => {
-  await app.launch();
-  await app.openTab('Trips');
-
-  await pickFiles(page, t, {
-    'plan.gpx': buildGpx().replace(/<time>.*<\/time>/g, ''),
-  });
-  await app.pressButton('Show trip');
-
-  await expect(page.getByRole('heading', {name: 'Ride'})).toBeVisible();
-  await expect(page.getByText('Moving time')).toBeVisible();
-  await expect(page.getByRole('button', {name: 'Replay'})).toBeHidden();
-});
-
-test('names the cause of a refused file and imports the other', async ({
-  app,
-  page,
-  t,
-}) => {
-  await app.launch();
-  await app.openTab('Trips');
-
-  await pickFiles(page, t, {
-    'cut.gpx': buildGpx().slice(0, 900),
-    'ride.gpx': buildGpx(),
+test.describe('from the Trips screen', () => {
+  test.beforeEach(async ({app}) => {
+    await app.launch();
+    await app.openTab('Trips');
   });
 
-  await expect(page.getByText('1 trip imported')).toBeVisible();
-  await expect(page.getByRole('alert')).toHaveText(/cut\.gpx.*is cut short/);
-});
+  test('imports a picked file and opens its trip', async ({app, page, t}) => {
+    await pickFiles(page, t, {'ride.gpx': buildGpx()});
+    await expect(page.getByText('1 trip imported')).toBeVisible();
+    await app.pressButton('Show trip');
 
-test('replaces the progress of a slow import with its result', async ({
-  app,
-  page,
-  t,
-}) => {
-  await app.launch();
-  await app.openTab('Trips');
-  await setFileFault(page, 'stalled');
-  await pickFiles(page, t, {'ride.gpx': buildGpx()});
-  await expect(page.getByText('Importing trips')).toBeInViewport();
+    await expect(page.getByRole('heading', {name: 'Ride'})).toBeVisible();
+    await expect(page.getByRole('button', {name: 'Replay'})).toBeVisible();
+  });
 
-  await setFileFault(page, 'none');
+  test('offers no replay for a track without times', async ({app, page, t}) => {
+    await pickFiles(page, t, {
+      'plan.gpx': buildGpx().replace(/<time>.*<\/time>/g, ''),
+    });
+    await app.pressButton('Show trip');
 
-  await expect(page.getByText('Importing trips')).toBeHidden();
-  await expect(page.getByText('1 trip imported')).toBeInViewport();
-});
+    await expect(page.getByRole('heading', {name: 'Ride'})).toBeVisible();
+    await expect(page.getByText('Moving time')).toBeVisible();
+    await expect(page.getByRole('button', {name: 'Replay'})).toBeHidden();
+  });
 
-test('cancels an import', async ({app, page, t}) => {
-  await app.launch();
-  await app.openTab('Trips');
-  await setFileFault(page, 'stalled');
-  await pickFiles(page, t, {'ride.gpx': buildGpx()});
+  test('names the cause of a refused file and imports the other', async ({
+    page,
+    t,
+  }) => {
+    await pickFiles(page, t, {
+      'cut.gpx': buildGpx().slice(0, 900),
+      'ride.gpx': buildGpx(),
+    });
 
-  await app.pressButton('Cancel');
-  await setFileFault(page, 'none');
+    await expect(page.getByText('1 trip imported')).toBeVisible();
+    await expect(page.getByRole('alert')).toHaveText(/cut\.gpx.*is cut short/);
+  });
 
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(page.getByText('No trips yet')).toBeVisible();
+  test('replaces the progress of a slow import with its result', async ({
+    page,
+    t,
+  }) => {
+    await setFileFault(page, 'stalled');
+    await pickFiles(page, t, {'ride.gpx': buildGpx()});
+    await expect(page.getByText('Importing trips')).toBeInViewport();
+
+    await setFileFault(page, 'none');
+
+    await expect(page.getByText('Importing trips')).toBeHidden();
+    await expect(page.getByText('1 trip imported')).toBeInViewport();
+  });
+
+  test('cancels an import', async ({app, page, t}) => {
+    await setFileFault(page, 'stalled');
+    await pickFiles(page, t, {'ride.gpx': buildGpx()});
+
+    await app.pressButton('Cancel');
+    await setFileFault(page, 'none');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByText('No trips yet')).toBeVisible();
+  });
 });
 
 test('imports a file that another app opens', async ({app, page}) => {
@@ -96,8 +89,7 @@ test('exports one trip under its date and name', async ({app, page}) => {
   await app.launch({
     sampleTrips: [{route: 'hike', name: 'A & B <1/2>', daysAgo: 3}],
   });
-  await app.openTab('Trips');
-  await page.getByText('A & B <1/2>').click();
+  await openListedTrip(app, page, 'A & B <1/2>');
 
   const download = page.waitForEvent('download');
   await app.pressButton('Export as GPX');

@@ -76,8 +76,7 @@ test('continues a recording in the newly selected language', async ({
   page,
 }) => {
   await app.launch();
-  await app.openTab('Speed');
-  await app.pressButton('Start');
+  await app.startTrip();
   await app.move({speedMps: 5, durationS: 100});
 
   await selectLanguage(app, page, 'Русский');

@@ -1,4 +1,5 @@
 import {expect, test} from './fixtures';
+import {getPosition} from './pointerActions';
 
 test('acceptance check 8: reads 0.0° and turns green after Set zero', async ({
   app,
@@ -37,15 +38,13 @@ test('keeps the zero offset after a relaunch', async ({app, page}) => {
 test('moves the bubble up when the top edge is raised', async ({app, page}) => {
   await app.launch();
   await app.openTab('Level');
-  const getBubbleTop = (label: string) =>
-    page
-      .getByLabel(label)
-      .evaluate(element => element.getBoundingClientRect().top);
-  const levelTop = await getBubbleTop('The phone is level');
+  const getBubbleY = async (label: string) =>
+    (await getPosition(page.getByLabel(label))).y;
+  const levelY = await getBubbleY('The phone is level');
 
   await app.setState({readings: {pitchDeg: 10}});
 
   await expect
-    .poll(() => getBubbleTop('The top edge is high'))
-    .toBeLessThan(levelTop - 50);
+    .poll(() => getBubbleY('The top edge is high'))
+    .toBeLessThan(levelY - 50);
 });

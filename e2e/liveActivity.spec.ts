@@ -1,37 +1,37 @@
+import type {Page} from '@playwright/test';
 import {expect, test} from './fixtures';
 
-// The simulator panel shows only in a window wider than a phone.
-test.use({viewport: {width: 1280, height: 900}});
+function getActivity(page: Page) {
+  return page.getByRole('figure', {name: 'Lock Screen'});
+}
 
-test.beforeEach(async ({page}) => {
-  const phone = page.frameLocator('iframe');
-  await page.goto('/');
-  await page.getByLabel('Addresses').selectOption('Fake: fixed');
-  await phone.getByRole('button', {name: 'Continue'}).click();
-  await phone.getByRole('tab', {name: 'Speed'}).click();
-  await phone.getByRole('button', {name: 'Start', exact: true}).click();
-  await page.getByRole('button', {name: '10×'}).click();
+test.beforeEach(async ({app}) => {
+  await app.launch();
+  await app.startTrip();
+  await app.enterBackground();
+  await app.move({speedMps: 10, durationS: 30});
 });
 
-test('shows the speed, time and distance of the ride on the Lock Screen', async ({
+test('shows the speed, time and distance on the Lock Screen', async ({
+  app,
   page,
 }) => {
-  const lockScreen = page.getByRole('figure', {name: 'Lock Screen'});
+  await app.advanceTime(5000);
 
-  await expect(lockScreen.getByRole('definition')).toHaveText([
-    /^\d\d km\/h$/,
-    /^\d+:\d\d/,
-    /^\d\.[1-9]\d km$/,
+  await expect(getActivity(page).getByRole('definition')).toHaveText([
+    '36 km/h',
+    '0:35',
+    '0.30 km',
   ]);
 });
 
 test('marks the Lock Screen as stale after the app is terminated', async ({
+  app,
   page,
 }) => {
-  const lockScreen = page.getByRole('figure', {name: 'Lock Screen'});
-  await expect(lockScreen).toContainText('Recording');
+  await app.terminate();
 
-  await page.getByRole('button', {name: 'Terminated'}).click();
+  await app.advanceTime(30_000);
 
-  await expect(lockScreen).toContainText('Not updating');
+  await expect(getActivity(page)).toContainText('Not updating');
 });

@@ -1,16 +1,12 @@
-import type {FrameLocator, Locator} from '@playwright/test';
+import type {Locator} from '@playwright/test';
 import {getPositionAt} from '../test/trackBuilders';
-import {test as base, expect} from './fixtures';
-
-const test = base.extend<{phone: FrameLocator; panel: Locator}>({
-  phone: ({page}, provide) => provide(page.frameLocator('iframe')),
-  panel: ({page}, provide) =>
-    provide(page.getByRole('complementary', {name: 'Simulator'})),
-});
-
-function pressButton(scope: FrameLocator | Locator, name: string) {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
+import {
+  expect,
+  openTab,
+  pressButton,
+  runPanelAction,
+  test,
+} from './panelFixtures';
 
 function loadFile(panel: Locator, name: string, lines: string[]) {
   return panel.getByLabel('Load GPX or sensor log').setInputFiles({
@@ -42,15 +38,6 @@ const TRACK_FILES = {
     ),
   ],
 };
-
-test.use({viewport: {width: 1280, height: 720}});
-
-test.beforeEach(async ({page, phone, panel}) => {
-  await page.goto('/');
-  await panel.getByLabel('Addresses').selectOption('Fake: fixed');
-  await pressButton(phone, 'Continue');
-  await phone.getByRole('tab', {name: 'Speed'}).click();
-});
 
 test('opens as a fresh install with the ride playing', async ({
   phone,
@@ -106,12 +93,18 @@ test('revokes the location permission', async ({phone, panel}) => {
   ).toBeVisible();
 });
 
-test('shows the running trip on the locked phone', async ({phone, panel}) => {
+test('shows the running trip in the panel and on the locked phone', async ({
+  phone,
+  panel,
+}) => {
   await pressButton(phone, 'Start');
   await expect(phone.getByRole('button', {name: 'Stop'})).toBeVisible();
 
   await pressButton(panel, 'Background');
 
+  await expect(panel.getByRole('figure', {name: 'Lock Screen'})).toContainText(
+    'Recording',
+  );
   await expect(phone.getByRole('figure', {name: 'Lock Screen'})).toContainText(
     'Recording',
   );
@@ -133,16 +126,13 @@ test('erases the sample trips and the settings on reset', async ({
   phone,
   panel,
 }) => {
-  await pressButton(panel, 'Add sample trips');
-  await expect(
-    panel.getByRole('button', {name: 'Add sample trips'}),
-  ).toBeEnabled();
-  await phone.getByRole('tab', {name: 'Trips'}).click();
+  await runPanelAction(panel, 'Add sample trips');
+  await openTab(phone, 'Trips');
   await expect(phone.getByText('Rhine loop')).toBeVisible();
 
   await pressButton(panel, 'Erase all and reset');
   await pressButton(phone, 'Continue');
-  await phone.getByRole('tab', {name: 'Trips'}).click();
+  await openTab(phone, 'Trips');
 
   await expect(phone.getByText(/No trips yet/).last()).toBeVisible();
 });

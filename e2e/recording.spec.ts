@@ -1,22 +1,11 @@
 import type {Page} from '@playwright/test';
-import type {AppDriver} from './AppDriver';
 import {expect, test} from './fixtures';
-
-async function startTrip(app: AppDriver) {
-  await app.openTab('Speed');
-  await app.pressButton('Start');
-}
-
-async function stopTrip(app: AppDriver) {
-  await app.pressButton('Stop');
-  await app.pressButton('Finish and save');
-}
 
 function getStatistic(page: Page, name: string) {
   return page.getByRole('group', {name, exact: true});
 }
 
-test('shows 36 for 10 m/s after switching the unit to km/h', async ({
+test('acceptance check 1: shows 36 for 10 m/s after switching the unit to km/h', async ({
   app,
   page,
 }) => {
@@ -33,45 +22,45 @@ test('shows 36 for 10 m/s after switching the unit to km/h', async ({
   ).toHaveText('36');
 });
 
-test('saves 1.00 km at an average of 18 km/h for 1 km in 200 s', async ({
+test('acceptance check 4: saves 1.00 km at an average of 18 km/h for 1 km in 200 s', async ({
   app,
   page,
 }) => {
   await app.launch();
-  await startTrip(app);
+  await app.startTrip();
 
   await app.move({speedMps: 5, durationS: 200});
-  await stopTrip(app);
+  await app.finishTrip();
 
   await expect(getStatistic(page, 'Moving time: 3:20')).toBeVisible();
   await expect(getStatistic(page, 'Distance: 1.00 km')).toBeVisible();
   await expect(getStatistic(page, 'Average: 18 km/h')).toBeVisible();
 });
 
-test('excludes 500 m moved during a pause from the distance', async ({
+test('acceptance check 5: excludes 500 m moved during a pause from the distance', async ({
   app,
   page,
 }) => {
   await app.launch();
-  await startTrip(app);
+  await app.startTrip();
   await app.move({speedMps: 20, durationS: 30});
 
   await app.pressButton('Pause');
   await app.move({speedMps: 20, durationS: 25});
   await app.pressButton('Resume');
   await app.move({speedMps: 20, durationS: 30});
-  await stopTrip(app);
+  await app.finishTrip();
 
   await expect(getStatistic(page, 'Moving time: 1:00')).toBeVisible();
   await expect(getStatistic(page, 'Distance: 1.20 km')).toBeVisible();
 });
 
-test('stores a point for each second of 2 locked minutes with Always permission', async ({
+test('acceptance check 6: stores a point for each second of 2 locked minutes with Always permission', async ({
   app,
   page,
 }) => {
   await app.launch({permissions: {location: 'always'}});
-  await startTrip(app);
+  await app.startTrip();
 
   await app.enterBackground();
   await app.move({speedMps: 10, durationS: 120});
@@ -84,7 +73,7 @@ test('stores a point for each second of 2 locked minutes with Always permission'
   expect(points).toHaveLength(121);
 });
 
-test('pauses with a notice in the background with foreground-only permission', async ({
+test('acceptance check 7: pauses with a notice in the background with foreground-only permission', async ({
   app,
   page,
 }) => {
@@ -92,7 +81,7 @@ test('pauses with a notice in the background with foreground-only permission', a
     permissions: {location: 'whenInUse'},
     promptAnswer: 'deny',
   });
-  await startTrip(app);
+  await app.startTrip();
   await app.move({speedMps: 10, durationS: 10});
 
   await app.enterBackground();
@@ -109,7 +98,7 @@ test('continues a trip after a kill, without the time that the app was not runni
   page,
 }) => {
   await app.launch();
-  await startTrip(app);
+  await app.startTrip();
   await app.move({speedMps: 20, durationS: 30});
 
   await app.terminate();
@@ -128,7 +117,7 @@ test('finishes a trip with all its points after a reload in mid-recording', asyn
   page,
 }) => {
   await app.launch();
-  await startTrip(app);
+  await app.startTrip();
   await app.move({speedMps: 25, durationS: 40});
 
   await page.reload();
@@ -143,9 +132,9 @@ test('lists a trip after a reload that directly follows Stop', async ({
   page,
 }) => {
   await app.launch();
-  await startTrip(app);
+  await app.startTrip();
   await app.move({speedMps: 25, durationS: 40});
-  await stopTrip(app);
+  await app.finishTrip();
 
   await page.reload();
   await app.openTab('Trips');

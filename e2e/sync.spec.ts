@@ -1,78 +1,77 @@
-import type {Page} from '@playwright/test';
-import {expect, test} from './fixtures';
+import type {FrameLocator, Locator, Page} from '@playwright/test';
+import {
+  expect,
+  openTab,
+  pressButton,
+  runPanelAction,
+  test,
+} from './panelFixtures';
 
-function getPhone(page: Page) {
-  return page.frameLocator('iframe');
+function getSyncSwitch(phone: FrameLocator) {
+  return phone.getByRole('switch', {name: 'iCloud sync'});
 }
 
-function getSyncSwitch(page: Page) {
-  return getPhone(page).getByRole('switch', {name: 'iCloud sync'});
+async function editOnSecondPhone(panel: Locator, name: string) {
+  await runPanelAction(panel, name);
+  await pressButton(panel, 'Reopen app to sync');
 }
 
-function openTab(page: Page, name: string) {
-  return getPhone(page).getByRole('tab', {name}).click();
+async function reloadPreview(page: Page) {
+  await page.evaluate(() =>
+    window.simulator.services.syncStore.waitUntilSaved(),
+  );
+  await page.reload();
 }
 
-async function editOnSecondPhone(page: Page, name: string) {
-  const button = page.getByRole('button', {name});
-  await button.click();
-  await expect(button).toBeEnabled();
-  await page.getByRole('button', {name: 'Reopen app to sync'}).click();
-}
-
-test.use({viewport: {width: 1280, height: 900}});
-
-test.beforeEach(async ({page}) => {
-  await page.goto('/');
-  await page.getByLabel('Addresses').selectOption('Fake: fixed');
-  await getPhone(page).getByRole('button', {name: 'Continue'}).click();
-  await openTab(page, 'Settings');
-  await page.getByRole('button', {name: 'Add sample trips'}).click();
-  await expect(page.getByText('Add sample trips')).toBeEnabled();
-  await openTab(page, 'Settings');
-  await getSyncSwitch(page).click();
-  await expect(page.getByLabel('Trips in iCloud')).toHaveText('6');
-  await expect(getPhone(page).getByText(/^Last synced/)).toBeVisible();
+test.beforeEach(async ({phone, panel}) => {
+  await runPanelAction(panel, 'Add sample trips');
+  await openTab(phone, 'Settings');
+  await getSyncSwitch(phone).click();
+  await expect(panel.getByLabel('Trips in iCloud')).toHaveText('6');
+  await expect(phone.getByText(/^Last synced/)).toBeVisible();
 });
 
 test('follows a trip that a second iPhone records, renames and deletes', async ({
-  page,
+  phone,
+  panel,
 }) => {
-  const phone = getPhone(page);
-  await openTab(page, 'Trips');
+  await openTab(phone, 'Trips');
 
-  await editOnSecondPhone(page, 'Record a trip');
+  await editOnSecondPhone(panel, 'Record a trip');
   await expect(phone.getByText('Walk from second iPhone')).toBeVisible();
 
-  await editOnSecondPhone(page, 'Rename newest');
+  await editOnSecondPhone(panel, 'Rename newest');
   await expect(phone.getByText('Renamed on second iPhone')).toBeVisible();
 
-  await editOnSecondPhone(page, 'Delete newest');
+  await editOnSecondPhone(panel, 'Delete newest');
   await expect(phone.getByText('Renamed on second iPhone')).toBeHidden();
 });
 
 test('uploads to another account only when asked, even after a reload', async ({
   page,
+  phone,
+  panel,
 }) => {
-  const acceptButton = getPhone(page).getByRole('button', {
-    name: 'Sync with this account',
-  });
-  await page.getByLabel('iCloud account').selectOption('Another account');
-  await expect(acceptButton).toBeVisible();
+  await panel.getByLabel('iCloud account').selectOption('Another account');
+  await expect(phone.getByText('Sync with this account')).toBeVisible();
 
-  await page.reload();
-  await openTab(page, 'Settings');
-  await expect(getSyncSwitch(page)).not.toBeChecked();
-  await expect(page.getByLabel('Trips in iCloud')).toHaveText('0');
+  await reloadPreview(page);
+  await openTab(phone, 'Settings');
+  await expect(getSyncSwitch(phone)).not.toBeChecked();
+  await expect(panel.getByLabel('Trips in iCloud')).toHaveText('0');
 
-  await acceptButton.click();
-  await expect(page.getByLabel('Trips in iCloud')).toHaveText('6');
+  await pressButton(phone, 'Sync with this account');
+  await expect(panel.getByLabel('Trips in iCloud')).toHaveText('6');
 });
 
-test('keeps the simulated iCloud across a reload', async ({page}) => {
-  await getSyncSwitch(page).click();
+test('keeps the simulated iCloud across a reload', async ({
+  page,
+  phone,
+  panel,
+}) => {
+  await getSyncSwitch(phone).click();
 
-  await page.reload();
+  await reloadPreview(page);
 
-  await expect(page.getByLabel('Trips in iCloud')).toHaveText('6');
+  await expect(panel.getByLabel('Trips in iCloud')).toHaveText('6');
 });

@@ -1,8 +1,9 @@
 import type {Page} from '@playwright/test';
 import type {AppDriver} from './AppDriver';
 import {expect, test} from './fixtures';
-import {waitUntilStable} from './screenshots/waitUntilStable';
-import {getPosition, openSampleTrip, startDrag} from './tripDetailActions';
+import {getPosition, startDrag} from './pointerActions';
+import {openSampleTrip} from './tripDetailActions';
+import {waitUntilStable} from './waitUntilStable';
 
 const VALUE_AXIS_WIDTH = 38;
 
@@ -15,15 +16,13 @@ async function moveNorthInBackground(app: AppDriver) {
 /** Records 1.2 km due north in 240 s, with a pause of an hour halfway, and stops. */
 async function recordStraightTrip(app: AppDriver, page: Page) {
   await app.launch();
-  await app.openTab('Speed');
-  await app.pressButton('Start');
+  await app.startTrip();
   await moveNorthInBackground(app);
   await app.pressButton('Pause');
   await app.advanceTime(3_600_000);
   await app.pressButton('Resume');
   await moveNorthInBackground(app);
-  await app.pressButton('Stop');
-  await app.pressButton('Finish and save');
+  await app.finishTrip();
   await expect(page.getByTestId('start-marker')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.evaluate(waitUntilStable);
@@ -179,15 +178,18 @@ test('a double tap zooms the grid in', async ({app, page}) => {
 test('a button fits the route again after a pan', async ({app, page}) => {
   await openSampleTrip(app, page, {route: 'ride'});
   const marker = page.getByTestId('start-marker');
-  const fitted = await getPosition(marker);
-  await startDrag(page, fitted, {x: fitted.x, y: fitted.y + 60});
+  const fittedPosition = await getPosition(marker);
+  await startDrag(page, fittedPosition, {
+    x: fittedPosition.x,
+    y: fittedPosition.y + 60,
+  });
   await page.mouse.up();
   const getMarkerY = async () => (await getPosition(marker)).y;
-  await expect.poll(getMarkerY).toBeGreaterThan(fitted.y + 30);
+  await expect.poll(getMarkerY).toBeGreaterThan(fittedPosition.y + 30);
 
   await app.pressButton('Show the whole route');
 
-  await expect.poll(getMarkerY).toBeCloseTo(fitted.y);
+  await expect.poll(getMarkerY).toBeCloseTo(fittedPosition.y);
 });
 
 test('renames a trip, also in the list', async ({app, page}) => {
@@ -210,7 +212,8 @@ test('a tap outside the rename sheet keeps the typed name', async ({
 }) => {
   await openRenameSheet(app, page);
   await page.getByLabel('Trip name').fill('Half-typed');
-  await expect(page.getByText('10/60')).toBeVisible();
+  // A sheet ignores every tap at first. `hover` waits until it accepts them.
+  await page.getByText('10/60').hover();
 
   await page.mouse.click(200, 130);
   await page.evaluate(waitUntilStable);
@@ -224,6 +227,7 @@ test('deletes a trip after a confirmation, and offers Undo', async ({
   page,
 }) => {
   await openSampleTrip(app, page, {route: 'walk'});
+  await app.disableToastTimeouts();
 
   await app.pressButton('More actions');
   await app.pressButton('Delete');

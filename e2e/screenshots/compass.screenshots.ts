@@ -1,3 +1,4 @@
+import {startLongPress} from '../pointerActions';
 import {expect, test} from './fixtures';
 
 const EIFFEL_TOWER = {lat: 48.858222, lon: 2.2945, hAccM: 4, headingDeg: 309};
@@ -27,7 +28,8 @@ test('Compass with true north', async ({app, page, t, captureState}) => {
   await expect(page.getByText('312°')).toBeVisible();
   await captureState('compass-true-dms');
 
-  await page.getByText(t('compass.position.holdToCopy')).click({delay: 1000});
+  await app.disableToastTimeouts();
+  await startLongPress(page.getByText(t('compass.position.holdToCopy')));
   await expect(page.getByText(t('compass.position.copied'))).toBeVisible();
   await captureState('compass-coordinates-copied');
 });
@@ -92,7 +94,7 @@ test('Bearing lock', async ({app, page, t, captureState}) => {
 
 test('Back to start', async ({app, page, t, captureState}) => {
   await app.launch({settings: {coordFormat: 'dms'}});
-  await app.pressButton(t('recording.start'));
+  await app.startTrip();
   await app.setFix(EIFFEL_TOWER);
   await app.move({speedMps: 20, durationS: 62});
   await app.openTab('Compass');

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {test as base} from '../fixtures';
+import {waitUntilStable} from '../waitUntilStable';
 import {scaleText} from './scaleText';
-import {waitUntilStable} from './waitUntilStable';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 

@@ -21,7 +21,7 @@ test('first launch', async ({app, page, t, captureState}) => {
 
 test('interrupted trip', async ({app, page, t, captureState}) => {
   await app.launch();
-  await app.pressButton(t('recording.start'));
+  await app.startTrip();
   await app.move({speedMps: 10, durationS: 60});
   await app.relaunch();
   await expect(page.getByText(t('recording.interrupted.title'))).toBeVisible();

@@ -17,7 +17,7 @@ test('Level', async ({app, page, t, captureState}) => {
 
 test('Level while recording', async ({app, page, t, captureState}) => {
   await app.launch({readings: {pitchDeg: 38, rollDeg: -24.5}});
-  await app.pressButton(t('recording.start'));
+  await app.startTrip();
   await app.openTab('Level');
   await expect(page.getByLabel(t('level.bubble.top'))).toBeVisible();
   await captureState('level-recording');

@@ -1,34 +1,39 @@
+import type {Readings} from '../../dev/simulator/readings';
+import type {LaunchOptions} from '../AppDriver';
 import {expect, test} from './fixtures';
 
-const IDLE_STATES = {
-  'speed-good': {launch: {}, fix: {speedMps: 10}},
-  'speed-fair': {launch: {}, fix: {speedMps: 1.3, hAccM: 20}},
-  'speed-poor': {launch: {}, fix: {speedMps: 10, hAccM: 45}},
-  'speed-no-fix': {launch: {}, fix: null},
+interface IdleState extends LaunchOptions {
+  fix?: Partial<Readings>;
+}
+
+const IDLE_STATES: Record<string, IdleState> = {
+  'speed-good': {fix: {speedMps: 10}},
+  'speed-fair': {fix: {speedMps: 1.3, hAccM: 20}},
+  'speed-poor': {fix: {speedMps: 10, hAccM: 45}},
+  'speed-no-fix': {},
   'speed-location-off': {
-    launch: {permissions: {location: 'denied'}},
-    fix: null,
+    permissions: {location: 'denied'},
   },
   'speed-precise-location-off': {
-    launch: {permissions: {isLocationPrecise: false}},
+    permissions: {isLocationPrecise: false},
     fix: {hAccM: 3000},
   },
   'speed-no-barometer': {
-    launch: {sensors: {hasBarometer: false}},
+    sensors: {hasBarometer: false},
     fix: {speedMps: 6},
   },
-  'speed-mps': {launch: {settings: {speedUnit: 'mps'}}, fix: {speedMps: 3.4}},
-  'speed-mph': {launch: {settings: {speedUnit: 'mph'}}, fix: {speedMps: 29}},
-  'speed-three-digits': {launch: {}, fix: {speedMps: 35.5}},
+  'speed-mps': {settings: {speedUnit: 'mps'}, fix: {speedMps: 3.4}},
+  'speed-mph': {settings: {speedUnit: 'mph'}, fix: {speedMps: 29}},
+  'speed-three-digits': {fix: {speedMps: 35.5}},
   'tools-speed-alert-exceeded': {
-    launch: {settings: {speedLimitMps: 50 / 3.6}},
+    settings: {speedLimitMps: 50 / 3.6},
     fix: {speedMps: 18},
   },
-} as const;
+};
 
-for (const [stateName, {launch, fix}] of Object.entries(IDLE_STATES)) {
+for (const [stateName, {fix, ...options}] of Object.entries(IDLE_STATES)) {
   test(stateName, async ({app, captureState}) => {
-    await app.launch(launch);
+    await app.launch(options);
     await app.openTab('Speed');
     if (fix) {
       await app.setFix(fix);
@@ -39,10 +44,12 @@ for (const [stateName, {launch, fix}] of Object.entries(IDLE_STATES)) {
 
 test('trip too short', async ({app, page, t, captureState}) => {
   await app.launch();
-  await app.pressButton(t('recording.start'));
+  await app.startTrip();
+  await app.disableToastTimeouts();
   await app.pressButton(t('recording.stop'));
   await app.pressButton(t('recording.stopSheet.discard'));
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText(t('recording.tooShort'))).toBeVisible();
   await captureState('speed-trip-too-short');
 });
 
@@ -51,7 +58,7 @@ test('foreground-only permission', async ({app, page, t, captureState}) => {
     permissions: {location: 'whenInUse'},
     promptAnswer: 'deny',
   });
-  await app.pressButton(t('recording.start'));
+  await app.startTrip();
   await app.move({speedMps: 10, durationS: 30});
   await captureState('speed-foreground-only');
 
@@ -78,9 +85,9 @@ test('head-up display', async ({app, page, t, captureState}) => {
 });
 
 test.describe('during a trip', () => {
-  test.beforeEach(async ({app, t}) => {
+  test.beforeEach(async ({app}) => {
     await app.launch();
-    await app.pressButton(t('recording.start'));
+    await app.startTrip();
     await app.move({speedMps: 13.3, durationS: 20});
     await app.move({speedMps: 5, durationS: 100});
     await app.move({speedMps: 10, durationS: 18});

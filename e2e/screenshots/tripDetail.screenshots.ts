@@ -1,10 +1,6 @@
 import type {SampleTrip} from '../../dev/sampleData/sampleTrips';
-import {
-  getPosition,
-  openListedTrip,
-  openSampleTrip,
-  startDrag,
-} from '../tripDetailActions';
+import {getPosition, startDrag} from '../pointerActions';
+import {openListedTrip, openSampleTrip} from '../tripDetailActions';
 import {expect, test} from './fixtures';
 
 const RIDE = {

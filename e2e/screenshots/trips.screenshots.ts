@@ -1,4 +1,4 @@
-import {getTripRow, SHORT_SWIPE_DISTANCE, swipeRow} from '../tripRows';
+import {getTripRow, SHORT_SWIPE_DISTANCE, swipeRow} from '../tripListActions';
 import {expect, test} from './fixtures';
 
 test('loading', async ({app, page, t, captureState}) => {
@@ -58,9 +58,11 @@ test.describe('with the sample trips', () => {
     await captureState('trips-row-swiped');
   });
 
-  test('undo toast', async ({page, captureState}) => {
+  test('undo toast', async ({app, page, t, captureState}) => {
+    await app.disableToastTimeouts();
     await swipeRow(getTripRow(page, 'Morning run'));
     await expect(getTripRow(page, 'Morning run')).toBeHidden();
+    await expect(page.getByText(t('trips.undo'))).toBeVisible();
     await captureState('trips-undo-toast');
   });
 
