@@ -17,7 +17,13 @@ export async function openSampleTrip(
   const {name = 'Rhine loop'} = trip;
   await app.launch({sampleTrips: [{...trip, name}]});
   await openListedTrip(app, page, name);
+  await waitForRoute(page);
+}
+
+/** Waits until the route is drawn and the screen, which ignores input at first, accepts it. */
+export async function waitForRoute(page: Page) {
   await expect(page.getByTestId('start-marker')).toBeVisible();
   await expect(page.getByTestId('scale-bar')).toBeInViewport();
+  await page.getByRole('heading').first().hover();
   await page.evaluate(waitUntilStable);
 }

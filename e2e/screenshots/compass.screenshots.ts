@@ -31,6 +31,7 @@ test('Compass with true north', async ({app, page, t, captureState}) => {
   await app.disableToastTimeouts();
   await startLongPress(page.getByText(t('compass.position.holdToCopy')));
   await expect(page.getByText(t('compass.position.copied'))).toBeVisible();
+  await page.mouse.up();
   await captureState('compass-coordinates-copied');
 });
 
