@@ -57,7 +57,7 @@ test('disables the switch and explains when the user is signed out', async () =>
   await actAndWait(() => syncStore.setAccountId(null));
 
   expect(getSwitch()).toBeDisabled();
-  expect(screen.getByText(/not signed in to iCloud/)).toBeOnTheScreen();
+  expect(screen.getByText(/aren’t signed in to iCloud/)).toBeOnTheScreen();
 });
 
 test('disables the switch in a build without the iCloud entitlement', async () => {
