@@ -133,6 +133,21 @@ describe('top speed', () => {
     expect(computeStatistics(points).maxSpeedMps).toBeCloseTo(5);
   });
 
+  test.each([null, 0])(
+    'comes from the positions when the device speed becomes %s for most of the trip',
+    speedMps => {
+      const walk = range(20).map(second => ({northM: second, speedMps: 1}));
+      const drive = range(200).map(second => ({
+        northM: 20 + 20 * second,
+        speedMps,
+      }));
+
+      expect(computeStatistics([...walk, ...drive]).maxSpeedMps).toBeCloseTo(
+        20,
+      );
+    },
+  );
+
   test('equals the average with fewer than three samples', () => {
     expect(
       computeStatistics([{northM: 0}, {northM: 7}]).maxSpeedMps,

@@ -125,15 +125,24 @@ export function accumulatePoint(
   return shouldCloseWindow(window) ? closeWindow(next, window) : next;
 }
 
-/** Prefers device speeds, unless they are missing or all 0. Null when neither series had three samples. */
-function getTopSpeedMps({
-  deviceSpeeds,
-  windowSpeeds,
-}: Accumulator): number | null {
-  if (deviceSpeeds.peak !== null && deviceSpeeds.peak > 0) {
+function getMeanSpeedMps({distanceM, movingTimeS}: Accumulator): number {
+  return movingTimeS > 0 ? distanceM / movingTimeS : 0;
+}
+
+/** False when the device speeds were missing or 0 during most of the movement. */
+export function hasCredibleDeviceSpeeds(accumulator: Accumulator): boolean {
+  return (
+    (accumulator.deviceSpeeds.peak ?? 0) > getMeanSpeedMps(accumulator) / 2
+  );
+}
+
+/** Null when neither series had three samples. */
+function getTopSpeedMps(accumulator: Accumulator): number | null {
+  const {deviceSpeeds, windowSpeeds} = accumulator;
+  if (hasCredibleDeviceSpeeds(accumulator) || windowSpeeds.peak === null) {
     return deviceSpeeds.peak;
   }
-  return windowSpeeds.peak ?? deviceSpeeds.peak;
+  return Math.max(windowSpeeds.peak, deviceSpeeds.peak ?? 0);
 }
 
 /** Returns the statistics as if the track ended here. `totalTimeS` is null for a track without times. */
@@ -145,7 +154,7 @@ export function getStatistics(
   const {distanceM, movingTimeS} = totals;
   const {elevGainM, minAltM, maxAltM} = totals.elevation;
   const hasTimes = totalTimeS !== null;
-  const meanSpeedMps = movingTimeS > 0 ? distanceM / movingTimeS : 0;
+  const meanSpeedMps = getMeanSpeedMps(totals);
   const maxSpeedMps = getTopSpeedMps(totals) ?? meanSpeedMps;
   return {
     distanceM,

@@ -3,6 +3,7 @@ import {
   accumulatePoint,
   EMPTY_ACCUMULATOR,
   getStatistics,
+  hasCredibleDeviceSpeeds,
 } from '../recording/accumulator';
 import {getIntervalS, getWindowSpeedMps} from '../recording/distanceWindow';
 import {applyStandstillThreshold} from '../recording/fix';
@@ -35,14 +36,14 @@ export function createTrackSampler(
   let elapsedTimeS = 0;
   let previousLon: number | null = null;
 
-  /** As for the top speed, device speeds are ignored while all of them are 0. */
+  /** A device speed of 0 is ignored while the device misses the movement. */
   function getDeviceSpeedMps({speedMps}: IndexedPoint): number | null {
     if (speedMps === null) {
       return null;
     }
     const deviceSpeedMps = applyStandstillThreshold(speedMps);
     const hasReportedMotion =
-      deviceSpeedMps > 0 || (accumulator.deviceSpeeds.peak ?? 0) > 0;
+      deviceSpeedMps > 0 || hasCredibleDeviceSpeeds(accumulator);
     return hasReportedMotion ? deviceSpeedMps : null;
   }
 
