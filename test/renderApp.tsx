@@ -17,6 +17,14 @@ import {
 jest.useFakeTimers();
 setUpTests();
 
+// bottom-sheet warns once for each sheet, because Jest has no native views.
+const {warn} = console;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    warn(message, ...details);
+  }
+};
+
 const FRAME = {x: 0, y: 0, width: 393, height: 852};
 const INSETS = {top: 59, bottom: 34, left: 0, right: 0};
 
