@@ -71,7 +71,7 @@ function advanceSlope(slope: Slope, altM: number, intervalS: number): Slope {
   };
 }
 
-/** Counts each climb from valley to peak once it reaches `MIN_CLIMB_M`. An equal fall ends the climb. */
+/** Updates the altitude range and the gain, which has a hysteresis of `MIN_CLIMB_M`. */
 export function addElevationSample(
   elevation: Elevation,
   point: Measurement,

@@ -6,7 +6,7 @@ import {getIntervalS} from './distanceWindow';
 const MAX_ACCELERATION_MPS2 = 3;
 const DEVICE_SPEED_MARGIN = 1.5;
 
-/** Movement that the device's own speed confirms is not a jump, as on a fast train. */
+/** A high device speed raises the limit, as on a fast train. */
 function getConfirmedSpeedMps(from: Measurement, to: Measurement): number {
   const fromSpeedMps = from.speedMps ?? to.speedMps ?? 0;
   const toSpeedMps = to.speedMps ?? fromSpeedMps;

@@ -43,7 +43,7 @@ function selectIsBarometerNeeded(state: RootState): boolean {
   );
 }
 
-/** Runs location and barometer updates only while a visible screen or a recording needs them. */
+/** Starts and stops location and barometer updates as screens and the recorder need them. */
 export function addSensorListeners(startListening: StartListening): void {
   subscribeWhile(
     startListening,
